@@ -1,0 +1,1 @@
+export type CategoryFilter = {type: 'all'} | {type: 'uncategorized'} | {type: 'category'; categoryId: string};
