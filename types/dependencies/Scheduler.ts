@@ -28,7 +28,7 @@ export interface Scheduler {
   /** Opens Android's "Alarms & reminders" settings, and resolves when the app returns to the foreground. */
   requestExactAlarmPermission(): Promise<void>;
   /**
-   * Reports each tap once. A tap that had no listener, such as the one that launched the app, is reported
+   * Reports each tap once, to one listener. A tap that had none, such as the one that launched the app, is reported
    * synchronously. Returns a function that removes `listener`.
    */
   addTapListener(listener: NotificationTapListener): () => void;
