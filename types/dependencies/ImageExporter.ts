@@ -11,7 +11,7 @@ export interface ImageExporter {
    * `fileName` includes the extension, as in `nanmai-2027-01.png`.
    */
   captureImage(viewRef: CaptureViewRef, fileName: string): Promise<string>;
-  /** Opens the share sheet. Resolves when it closes, whether the user shared or canceled. */
+  /** Resolves when the share sheet closes, whether the user shared or canceled. Android rejects an overlapping call. */
   shareImage(imageUri: string): Promise<void>;
   /** Requests the add-only photo-library permission where the platform needs it. */
   saveImageToPhotos(imageUri: string): Promise<SaveImageResult>;
