@@ -8,7 +8,7 @@ const FORMAT_CHARACTERS = /\p{Cf}/gu;
 // A Japanese keyboard enters a hyphen as U+2212 (minus sign) or U+30FC (prolonged sound mark).
 const CODE_SEPARATORS = /[\s\p{Pd}\u2212\u30FC]/gu;
 // Unlike z.email(), this accepts the consecutive and trailing dots that Japanese carriers issued in local parts.
-const EMAIL_PATTERN = /^[a-z0-9_'+=&/?.-]+@(?:[a-z0-9][a-z0-9-]*\.)+[a-z][a-z0-9-]+$/;
+const EMAIL_PATTERN = /^[a-z0-9_'+=&/.-]+@(?:[a-z0-9][a-z0-9-]*\.)+[a-z][a-z0-9-]+$/;
 
 function normalizeInput(text: string): string {
   return text.normalize('NFKC').replace(FORMAT_CHARACTERS, '').trim();

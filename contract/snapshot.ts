@@ -3,12 +3,30 @@ import {appSettingsSchema, categorySchema, performerSchema, photoRecordSchema, t
 
 export const SNAPSHOT_FORMAT_VERSION = 1;
 
+/** Stops at the first invalid row. z.array() reports every row, which takes gigabytes for millions of invalid rows. */
+function createRowListSchema<Row>(rowSchema: z.ZodType<Row>): z.ZodType<Row[]> {
+  return z.custom<unknown[]>(Array.isArray, 'must be an array').transform((inputs, context) => {
+    const rows: Row[] = [];
+    for (const [index, input] of inputs.entries()) {
+      const result = rowSchema.safeParse(input);
+      if (!result.success) {
+        for (const {path, message} of result.error.issues) {
+          context.issues.push({code: 'custom', input, path: [index, ...path], message});
+        }
+        return z.NEVER;
+      }
+      rows.push(result.data);
+    }
+    return rows;
+  });
+}
+
 const snapshotFieldsSchema = z.object({
   formatVersion: z.literal(SNAPSHOT_FORMAT_VERSION),
-  performers: z.array(performerSchema),
-  categories: z.array(categorySchema),
-  records: z.array(photoRecordSchema),
-  tombstones: z.array(tombstoneSchema),
+  performers: createRowListSchema(performerSchema),
+  categories: createRowListSchema(categorySchema),
+  records: createRowListSchema(photoRecordSchema),
+  tombstones: createRowListSchema(tombstoneSchema),
   settings: appSettingsSchema,
 });
 
