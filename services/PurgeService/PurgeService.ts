@@ -1,6 +1,6 @@
 import {subDays} from 'date-fns/subDays';
-import {inArray, isNotNull, lte, type SQL} from 'drizzle-orm';
-import {union, type SQLiteColumn} from 'drizzle-orm/sqlite-core';
+import {inArray, isNotNull, lte, or, type SQL} from 'drizzle-orm';
+import type {SQLiteColumn} from 'drizzle-orm/sqlite-core';
 import type {Database} from '@/db/Database';
 import {categories} from '@/db/schema/categories';
 import {performers} from '@/db/schema/performers';
@@ -30,14 +30,12 @@ export class PurgeService {
   private purgeRows(createCondition: (deletedAt: SQLiteColumn) => SQL): void {
     const isPurgedPerformer = createCondition(performers.deletedAt);
     const performerIds = this.database.select({id: performers.id}).from(performers).where(isPurgedPerformer);
+    // A deleted performer has only deleted records, but after a clock change their deletedAt can be later than its own.
+    const isPurgedRecord = or(createCondition(records.deletedAt), inArray(records.performerId, performerIds));
     const deletedRows: SnapshotRows = {
       performers: this.database.select().from(performers).where(isPurgedPerformer).all(),
       categories: this.database.select().from(categories).where(createCondition(categories.deletedAt)).all(),
-      records: union(
-        this.database.select().from(records).where(createCondition(records.deletedAt)),
-        // A deleted performer has only deleted records, but after a clock change their deletedAt can be later.
-        this.database.select().from(records).where(inArray(records.performerId, performerIds)),
-      ).all(),
+      records: this.database.select().from(records).where(isPurgedRecord).all(),
       tombstones: [],
     };
     this.snapshotStore.replaceRows(deletedRows, convertDeletedRows(deletedRows));
