@@ -61,6 +61,5 @@ export type EmailLocale = z.infer<typeof emailLocaleSchema>;
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
 export type SessionResponse = z.infer<typeof sessionSchema>;
 export type UploadResponse = z.infer<typeof backupVersionSchema>;
-export type DownloadResponse = z.infer<typeof remoteBackupSchema>;
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 export type ErrorCode = ErrorResponse['code'];
