@@ -1,5 +1,3 @@
-import uuid from 'react-native-uuid';
-import type * as z from 'zod';
 import {emailSchema, signInCodeSchema} from '@/contract/api';
 import {
   MAX_ATTEMPTS_PER_CODE,
@@ -10,6 +8,8 @@ import {
 import {snapshotSchema, type Snapshot} from '@/contract/snapshot';
 import type {BackupApi, BackupVersion, RemoteBackup, Session} from '@/types/dependencies/BackupApi';
 import {BackupApiError, type BackupApiErrorReason} from '@/types/dependencies/BackupApiError';
+import uuid from 'react-native-uuid';
+import type * as z from 'zod';
 
 const SLOW_RESPONSE_DELAY_MS = 4000;
 
