@@ -41,6 +41,7 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/adapters/**/*.test.ts'],
+    testPathIgnorePatterns: ['/node_modules/', platform === 'ios' ? '.android.test.' : '.ios.test.'],
     resolver: 'react-native-reanimated/jest/resolver',
   };
 }

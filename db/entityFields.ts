@@ -12,6 +12,11 @@ export function getNextTimestamp(previous: Timestamp): Timestamp {
   return new Date(Math.max(Date.now(), Date.parse(previous) + 1)).toISOString();
 }
 
+/** A save without changes must keep `updatedAt`: a new one would override an edit from another phone in a merge. */
+export function hasChangedFields<Row extends Entity>(row: Row, fields: Partial<Row>): boolean {
+  return JSON.stringify({...row, ...fields}) !== JSON.stringify(row);
+}
+
 export function createDeletionFields(entity: Entity): {updatedAt: Timestamp; deletedAt: Timestamp} {
   const deletedAt = getNextTimestamp(entity.updatedAt);
   return {updatedAt: deletedAt, deletedAt};

@@ -1,7 +1,7 @@
 import {and, count, eq, isNull} from 'drizzle-orm';
 import type {Category} from '@/contract/models';
 import type {Database} from '@/db/Database';
-import {createDeletionFields, createEntityFields, getNextTimestamp} from '@/db/entityFields';
+import {createDeletionFields, createEntityFields, getNextTimestamp, hasChangedFields} from '@/db/entityFields';
 import {categories} from '@/db/schema/categories';
 import {records} from '@/db/schema/records';
 import {normalizeName} from '@/utils/text/normalizeName';
@@ -52,8 +52,11 @@ export class CategoryService {
 
   renameCategory(categoryId: string, input: CategoryInput): void {
     const name = this.parseName(input, categoryId);
-    const updatedAt = getNextTimestamp(this.getCategory(categoryId).updatedAt);
-    this.database.update(categories).set({name, updatedAt}).where(eq(categories.id, categoryId)).run();
+    const category = this.getCategory(categoryId);
+    if (hasChangedFields(category, {name})) {
+      const updatedAt = getNextTimestamp(category.updatedAt);
+      this.database.update(categories).set({name, updatedAt}).where(eq(categories.id, categoryId)).run();
+    }
   }
 
   /** The records keep their `updatedAt`: a new one would override an edit from another phone in a merge. */

@@ -1,10 +1,12 @@
 import {and, asc, desc, eq, getTableColumns, isNull, max, sql, sum} from 'drizzle-orm';
 import type {Performer} from '@/contract/models';
 import type {Database} from '@/db/Database';
-import {createDeletionFields, createEntityFields, getNextTimestamp} from '@/db/entityFields';
+import {createDeletionFields, createEntityFields, getNextTimestamp, hasChangedFields} from '@/db/entityFields';
+import {createPerformerCondition} from '@/db/recordConditions';
 import {performers} from '@/db/schema/performers';
 import {records} from '@/db/schema/records';
 import type {PerformerSort} from '@/services/SettingsService/settingsSchema';
+import {ALL_CATEGORIES} from '@/types/models/CategoryFilter';
 import {compareNames} from '@/utils/text/compareNames';
 import {normalizeName} from '@/utils/text/normalizeName';
 import {PERFORMER_COLORS} from '@/utils/theme/performerColors';
@@ -80,16 +82,18 @@ export class PerformerService {
     );
   }
 
-  getLeastUsedColor(): string {
+  /** Returns the initial fields of a new performer, with the least used color. */
+  getDefaultInput(): PerformerInput {
     const usedColors = this.listPerformers().map((performer) => performer.color);
     const countUses = (color: string): number => usedColors.filter((usedColor) => usedColor === color).length;
-    return PERFORMER_COLORS.map((color) => color.hex).reduce((leastUsed, color) =>
-      countUses(color) < countUses(leastUsed) ? color : leastUsed,
+    const color = PERFORMER_COLORS.map(({hex}) => hex).reduce((leastUsed, candidate) =>
+      countUses(candidate) < countUses(leastUsed) ? candidate : leastUsed,
     );
+    return {name: '', group: null, color, archived: false};
   }
 
   hasRecords(performerId: string): boolean {
-    const condition = and(eq(records.performerId, performerId), isNull(records.deletedAt));
+    const condition = createPerformerCondition(performerId, ALL_CATEGORIES);
     return this.database.select({id: records.id}).from(records).where(condition).limit(1).get() !== undefined;
   }
 
@@ -103,7 +107,9 @@ export class PerformerService {
   updatePerformer(performerId: string, changes: Partial<PerformerInput>): void {
     const performer = this.getPerformer(performerId);
     const input = performerInputSchema.parse({...performer, ...changes});
-    this.writeFields(performerId, {...input, updatedAt: getNextTimestamp(performer.updatedAt)});
+    if (hasChangedFields(performer, input)) {
+      this.writeFields(performerId, {...input, updatedAt: getNextTimestamp(performer.updatedAt)});
+    }
   }
 
   deletePerformer(performerId: string): void {

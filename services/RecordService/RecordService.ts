@@ -1,20 +1,24 @@
-import {and, between, desc, eq, isNull, sql, type SQL} from 'drizzle-orm';
+import {and, desc, eq, isNull, sql, type SQL} from 'drizzle-orm';
 import type {LocalDate} from '@/contract/fields';
 import type {PhotoRecord} from '@/contract/models';
 import type {Database} from '@/db/Database';
-import {createDeletionFields, createEntityFields, getNextTimestamp} from '@/db/entityFields';
+import {createDeletionFields, createEntityFields, getNextTimestamp, hasChangedFields} from '@/db/entityFields';
+import {createPerformerCondition, createPeriodCondition} from '@/db/recordConditions';
 import {categories} from '@/db/schema/categories';
 import {performers} from '@/db/schema/performers';
 import {records} from '@/db/schema/records';
 import type {CategoryService} from '@/services/CategoryService/CategoryService';
 import type {PerformerService} from '@/services/PerformerService/PerformerService';
+import {ALL_CATEGORIES, type CategoryFilter} from '@/types/models/CategoryFilter';
 import type {RecordListItem} from '@/types/models/RecordListItem';
-import {getMonthRange, type YearMonth} from '@/utils/date/yearMonth';
+import type {YearMonth} from '@/utils/date/yearMonth';
 import {isDateAllowed, recordInputSchema, type RecordInput} from './recordInputSchema';
 
+// SQLite reads a negative LIMIT as none.
+const NO_LIMIT = -1;
+
 function createMonthCondition(month: YearMonth): SQL | undefined {
-  const {start, end} = getMonthRange(month);
-  return and(isNull(records.deletedAt), between(records.date, start, end));
+  return createPeriodCondition({type: 'month', month}, ALL_CATEGORIES);
 }
 
 export class RecordService {
@@ -26,6 +30,57 @@ export class RecordService {
 
   /** Returns the records of `month`, newest first. */
   listMonthRecords(month: YearMonth): RecordListItem[] {
+    return this.selectListItems(createMonthCondition(month), NO_LIMIT);
+  }
+
+  /** Returns the newest `limit` records of a performer, newest first. */
+  listPerformerRecords(performerId: string, filter: CategoryFilter, limit: number): RecordListItem[] {
+    return this.selectListItems(createPerformerCondition(performerId, filter), limit);
+  }
+
+  listDatesWithRecords(month: YearMonth): LocalDate[] {
+    const rows = this.database.selectDistinct({date: records.date}).from(records).where(createMonthCondition(month));
+    return rows.all().map((row) => row.date);
+  }
+
+  findRecord(recordId: string): PhotoRecord | null {
+    const condition = and(eq(records.id, recordId), isNull(records.deletedAt));
+    return this.database.select().from(records).where(condition).get() ?? null;
+  }
+
+  getRecord(recordId: string): PhotoRecord {
+    const record = this.findRecord(recordId);
+    if (!record) {
+      throw new Error(`recordId ${recordId} does not reference a non-deleted record`);
+    }
+    return record;
+  }
+
+  createRecord(input: RecordInput): PhotoRecord {
+    const record: PhotoRecord = {...createEntityFields(), ...this.parseInput(input, null)};
+    this.database.insert(records).values(record).run();
+    return record;
+  }
+
+  updateRecord(recordId: string, input: RecordInput): void {
+    const record = this.getRecord(recordId);
+    const fields = this.parseInput(input, record.date);
+    if (hasChangedFields(record, fields)) {
+      const updatedAt = getNextTimestamp(record.updatedAt);
+      this.database
+        .update(records)
+        .set({...fields, updatedAt})
+        .where(eq(records.id, recordId))
+        .run();
+    }
+  }
+
+  deleteRecord(recordId: string): void {
+    const deletionFields = createDeletionFields(this.getRecord(recordId));
+    this.database.update(records).set(deletionFields).where(eq(records.id, recordId)).run();
+  }
+
+  private selectListItems(condition: SQL | undefined, limit: number): RecordListItem[] {
     return this.database
       .select({
         id: records.id,
@@ -39,44 +94,10 @@ export class RecordService {
       .from(records)
       .innerJoin(performers, eq(performers.id, records.performerId))
       .leftJoin(categories, eq(categories.id, records.categoryId))
-      .where(createMonthCondition(month))
+      .where(condition)
       .orderBy(desc(records.date), desc(records.createdAt), desc(sql`${records}.rowid`))
+      .limit(limit)
       .all();
-  }
-
-  listDatesWithRecords(month: YearMonth): LocalDate[] {
-    const rows = this.database.selectDistinct({date: records.date}).from(records).where(createMonthCondition(month));
-    return rows.all().map((row) => row.date);
-  }
-
-  findRecord(recordId: string): PhotoRecord | null {
-    const condition = and(eq(records.id, recordId), isNull(records.deletedAt));
-    return this.database.select().from(records).where(condition).get() ?? null;
-  }
-
-  createRecord(input: RecordInput): PhotoRecord {
-    const record: PhotoRecord = {...createEntityFields(), ...this.parseInput(input, null)};
-    this.database.insert(records).values(record).run();
-    return record;
-  }
-
-  updateRecord(recordId: string, input: RecordInput): void {
-    const record = this.getRecord(recordId);
-    const fields = {...this.parseInput(input, record.date), updatedAt: getNextTimestamp(record.updatedAt)};
-    this.database.update(records).set(fields).where(eq(records.id, recordId)).run();
-  }
-
-  deleteRecord(recordId: string): void {
-    const deletionFields = createDeletionFields(this.getRecord(recordId));
-    this.database.update(records).set(deletionFields).where(eq(records.id, recordId)).run();
-  }
-
-  private getRecord(recordId: string): PhotoRecord {
-    const record = this.findRecord(recordId);
-    if (!record) {
-      throw new Error(`recordId ${recordId} does not reference a non-deleted record`);
-    }
-    return record;
   }
 
   private parseInput(input: RecordInput, storedDate: LocalDate | null): RecordInput {

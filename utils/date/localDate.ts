@@ -11,6 +11,10 @@ export function parseLocalDate(localDate: LocalDate): Date {
   return parseISO(localDate);
 }
 
+export function toDayOfMonth(localDate: LocalDate): number {
+  return Number(localDate.slice(8));
+}
+
 export function getToday(): LocalDate {
   return toLocalDate(new Date());
 }

@@ -16,6 +16,10 @@ export function toYearMonth(localDate: LocalDate): YearMonth {
   return localDate.slice(0, 7);
 }
 
+export function toYear(dateOrMonth: LocalDate | YearMonth): number {
+  return Number(dateOrMonth.slice(0, 4));
+}
+
 export function parseYearMonth(month: YearMonth): Date {
   return parseLocalDate(`${month}-01`);
 }
