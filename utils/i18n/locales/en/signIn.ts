@@ -1,0 +1,27 @@
+export const signIn = {
+  title: 'Sign in',
+  email: {
+    title: 'Keep your records safe',
+    message: 'We’ll email you a six-digit code. No password needed.',
+    label: 'Email',
+    send: 'Send code',
+    privacy: 'Your email is used only to sign in to your backup.',
+  },
+  code: {
+    title: 'Check your email',
+    message: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    label: 'Six-digit code',
+    resend: 'Resend code',
+    resendIn: 'Resend in {{seconds}}s',
+    resent: 'We sent a new code',
+    changeEmail: 'Use another email',
+  },
+  rateLimitedRetryIn: 'A code was sent recently. You can get a new one in {{duration}}.',
+  tooManyAttemptsRetryIn: 'Too many wrong codes. Get a new code in {{duration}}.',
+  seconds_one: '{{count}} second',
+  seconds_other: '{{count}} seconds',
+  minutes_one: '{{count}} minute',
+  minutes_other: '{{count}} minutes',
+  hours_one: '{{count}} hour',
+  hours_other: '{{count}} hours',
+} as const;
