@@ -32,7 +32,7 @@ const syntaxBannedInApp = [
 ];
 
 module.exports = defineConfig([
-  globalIgnores(['dist', 'screenshots', 'test-results', 'android', 'ios', '**/.expo', '**/migrations']),
+  globalIgnores(['**/dist', 'screenshots', 'test-results', 'android', 'ios', '**/.expo', '**/migrations']),
   expoConfig,
   {
     rules: {curly: 'error', eqeqeq: 'error', 'no-empty': 'error', 'no-nested-ternary': 'error'},

@@ -1,0 +1,30 @@
+import type {FC} from 'react';
+import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
+import {ListRow, type ListRowProps} from '@/components/blocks/ListRow/ListRow';
+import {Text} from '@/components/blocks/Text/Text';
+import {mergeClasses} from '@/utils/theme/mergeClasses';
+
+interface ActionRowProps extends ListRowProps {
+  icon: IconName;
+  /** The current value of the setting that the row opens. */
+  value?: string;
+  isDestructive?: boolean;
+}
+
+export const ActionRow: FC<ActionRowProps> = ({icon, value, isDestructive = false, ...rowProps}) => (
+  <ListRow
+    leading={<Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />}
+    titleClassName={mergeClasses('font-normal', isDestructive && 'text-error')}
+    trailing={
+      value !== undefined && (
+        <>
+          <Text className="text-textMuted" maxFontSizeMultiplier={1.25}>
+            {value}
+          </Text>
+          <Icon name="chevron-forward" size={18} color="textMuted" />
+        </>
+      )
+    }
+    {...rowProps}
+  />
+);
