@@ -1,0 +1,42 @@
+import type {FC} from 'react';
+import {Pressable, View} from 'react-native';
+import {Icon} from '@/components/blocks/Icon/Icon';
+import {Text} from '@/components/blocks/Text/Text';
+import {playSelectionHaptic} from '@/utils/haptics';
+import {mergeClasses} from '@/utils/theme/mergeClasses';
+
+interface ModeOptionProps {
+  title: string;
+  lines: string[];
+  isSelected: boolean;
+  onSelect: () => void;
+}
+
+export const ModeOption: FC<ModeOptionProps> = ({title, lines, isSelected, onSelect}) => (
+  <Pressable
+    role="radio"
+    aria-checked={isSelected}
+    className={mergeClasses(
+      'flex-row gap-3 rounded-button border-2 p-3 active:opacity-70',
+      isSelected ? 'border-primary bg-primaryMuted' : 'border-field bg-field',
+    )}
+    onPress={() => {
+      playSelectionHaptic();
+      onSelect();
+    }}
+  >
+    <Icon
+      name={isSelected ? 'radio-button-on' : 'radio-button-off'}
+      size={22}
+      color={isSelected ? 'primary' : 'textMuted'}
+    />
+    <View className="flex-1 gap-0.5">
+      <Text variant="label">{title}</Text>
+      {lines.map((line) => (
+        <Text key={line} variant="caption">
+          {line}
+        </Text>
+      ))}
+    </View>
+  </Pressable>
+);
