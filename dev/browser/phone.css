@@ -1,0 +1,25 @@
+/* A phone has no focus ring and no scrollbar gutter. */
+input:focus {
+  outline: none;
+}
+
+* {
+  scrollbar-width: none;
+}
+
+::selection {
+  background: #d4144a26;
+}
+
+/* A phone matches the weight of its Japanese font to the app font. A browser needs these rules for that. */
+@font-face {
+  font-family: 'Figtree-SemiBold';
+  src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W6'), local('Yu Gothic Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
+
+@font-face {
+  font-family: 'Figtree-ExtraBold';
+  src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W7'), local('Yu Gothic Bold');
+  unicode-range: U+3000-9FFF, U+FF00-FFEF;
+}
