@@ -30,6 +30,8 @@ function createNodeProject(displayName, testMatch) {
     displayName,
     testMatch,
     testEnvironment: 'node',
+    // A global lookup is slow in Jest's sandbox, and the property tests make millions.
+    sandboxInjectedGlobals: ['Object', 'Array', 'Symbol', 'Map', 'Set', 'Math', 'JSON', 'Uint8Array'],
     moduleNameMapper: {'^@/(.*)$': '<rootDir>/$1'},
     transform: {'\\.[jt]sx?$': ['babel-jest', {caller: {name: 'metro', platform: 'web', isServer: true}}]},
   };
@@ -43,6 +45,7 @@ function createPlatformProject(platform) {
     testMatch: ['<rootDir>/**/*.test.tsx', '<rootDir>/adapters/**/*.test.ts'],
     testPathIgnorePatterns: ['/node_modules/', platform === 'ios' ? '.android.test.' : '.ios.test.'],
     resolver: 'react-native-reanimated/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/helpers/mockNativeModules.ts'],
   };
 }
 

@@ -1,6 +1,9 @@
 import {drizzle} from 'drizzle-orm/sql-js';
 import initSqlJs from 'sql.js/dist/sql-wasm.js';
+import type {Snapshot} from '@/contract/snapshot';
 import {migrateDatabase} from '@/db/migrateDatabase';
+import {SnapshotStore} from '@/services/SnapshotStore/SnapshotStore';
+import {buildSnapshot} from './fixtures';
 
 export async function createEmptyDatabase() {
   const {Database} = await initSqlJs();
@@ -8,8 +11,9 @@ export async function createEmptyDatabase() {
 }
 
 /** An in-memory SQLite database with the real migrations applied. */
-export async function createTestDatabase() {
+export async function createTestDatabase(rows: Partial<Snapshot> = {}) {
   const database = await createEmptyDatabase();
   await migrateDatabase(database);
+  new SnapshotStore(database).replaceRows(buildSnapshot(), buildSnapshot(rows));
   return database;
 }
