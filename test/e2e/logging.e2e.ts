@@ -1,0 +1,69 @@
+import {expect} from '@playwright/test';
+import {createExtremeSnapshot} from '@/dev/sampleData/sampleSnapshots';
+import {applyFontScale} from '../browser/applyFontScale';
+import {buildPerformer, buildSnapshot} from '../helpers/fixtures';
+import {test} from './e2eTest';
+
+test('keeps the first record in the list and in Stats after a reload', async ({app, page}) => {
+  await app.launchApp();
+  await app.addFirstPerformer('Mika');
+  await app.logPhotos(3);
+
+  await app.reloadApp();
+
+  await expect(app.getButton('Mika · 3 photos')).toBeVisible();
+  await app.openTab('stats');
+  await expect(page.getByLabel('3 photos', {exact: true})).toBeVisible();
+});
+
+test('keeps a date logged at 00:30 in Tokyo when the app opens in Los Angeles', async ({app, page}) => {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Emulation.setTimezoneOverride', {timezoneId: 'Asia/Tokyo'});
+  await page.clock.setSystemTime('2027-01-01T00:30:00+09:00');
+  await app.launchApp(buildSnapshot({performers: [buildPerformer()]}));
+  await app.logPhotos(2);
+
+  await session.send('Emulation.setTimezoneOverride', {timezoneId: 'America/Los_Angeles'});
+  await page.clock.setSystemTime('2027-01-02T12:00:00-08:00');
+  await app.reloadApp();
+
+  await expect(page.getByRole('heading', {name: 'Fri, Jan 1'})).toBeVisible();
+  await app.openTab('stats');
+  await expect(page.getByLabel('Photos by day. Jan 1: 2')).toBeVisible();
+});
+
+test('shows Save without scrolling at 375×667 with 40-character names', async ({app, page}) => {
+  await page.setViewportSize({width: 375, height: 667});
+
+  await app.launchApp(createExtremeSnapshot());
+
+  await expect(app.getButton('Save')).toBeInViewport({ratio: 1});
+});
+
+test('steps and saves a count of 999 at 320 points with 200% text', async ({app, page}) => {
+  await page.setViewportSize({width: 320, height: 568});
+  await app.launchApp(buildSnapshot({performers: [buildPerformer()]}));
+  await page.evaluate(applyFontScale, 2);
+
+  await app.fillField('Number of photos', '998');
+  await app.pressButton('One more photo');
+  await app.pressButton('Save');
+
+  await expect(app.getButton('One more photo')).toBeInViewport({ratio: 1});
+  await expect(page.getByText('Saved 999 with Mika')).toBeVisible();
+});
+
+test('reorders performers by dragging a handle', async ({app, page}) => {
+  const performers = ['Mika', 'Rin', 'Noa'].map((name, index) => buildPerformer({id: name, name, sortOrder: index}));
+  await app.launchApp(buildSnapshot({performers}));
+  await app.openTab('performers');
+  const {x, y, height} = await page.getByTestId('drag-handle').first().boundingBox();
+
+  await page.mouse.move(x + 20, y + 20);
+  await page.mouse.down();
+  await page.waitForTimeout(500);
+  await page.mouse.move(x + 20, y + 20 + 2 * height, {steps: 30});
+  await page.mouse.up();
+
+  await expect(page.getByRole('button', {name: '0 photos'})).toContainText(['Rin', 'Noa', 'Mika']);
+});
