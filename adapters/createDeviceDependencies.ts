@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import {Platform} from 'react-native';
 import type {Dependencies} from '@/types/dependencies/Dependencies';
 import {AlertDialogs} from './AlertDialogs/AlertDialogs';
 import {DeviceImageExporter} from './DeviceImageExporter/DeviceImageExporter';
@@ -7,8 +8,9 @@ import {NotificationScheduler} from './NotificationScheduler/NotificationSchedul
 import {openDeviceDatabase} from './openDeviceDatabase/openDeviceDatabase';
 import {SecureTokenStore} from './SecureTokenStore/SecureTokenStore';
 
-// React Native compresses a string body natively when the request has this header.
-const UPLOAD_HEADERS = {'Content-Encoding': 'gzip'};
+// With this header, React Native compresses a string body natively. XMLHttpRequest lower-cases the name and iOS looks
+// it up case-sensitively, so there the body could stay uncompressed and the server would refuse it.
+const UPLOAD_HEADERS = Platform.select({android: {'Content-Encoding': 'gzip'}});
 
 export function createDeviceDependencies(apiUrl: string | undefined): Dependencies {
   return {
