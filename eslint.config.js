@@ -43,7 +43,8 @@ module.exports = defineConfig([
   },
   {
     files: ['**/*.{ts,tsx}'],
-    settings: {'import/resolver': {typescript: true}},
+    // The absolute path makes packages count as external in dev/ too, which has a package.json of its own.
+    settings: {'import/resolver': {typescript: true}, 'import/external-module-folders': [`${__dirname}/node_modules`]},
     rules: {
       '@typescript-eslint/no-explicit-any': 'error',
       '@typescript-eslint/consistent-type-imports': ['error', {fixStyle: 'inline-type-imports'}],

@@ -2,6 +2,7 @@ import type {FC} from 'react';
 import {Icon, type IconName} from '@/components/blocks/Icon/Icon';
 import {ListRow, type ListRowProps} from '@/components/blocks/ListRow/ListRow';
 import {Text} from '@/components/blocks/Text/Text';
+import {joinDetails} from '@/utils/text/joinDetails';
 import {mergeClasses} from '@/utils/theme/mergeClasses';
 
 interface ActionRowProps extends ListRowProps {
@@ -13,6 +14,7 @@ interface ActionRowProps extends ListRowProps {
 
 export const ActionRow: FC<ActionRowProps> = ({icon, value, isDestructive = false, ...rowProps}) => (
   <ListRow
+    aria-label={joinDetails([rowProps.title, rowProps.subtitle, value])}
     leading={<Icon name={icon} size={22} color={isDestructive ? 'error' : 'primary'} />}
     titleClassName={mergeClasses('font-normal', isDestructive && 'text-error')}
     trailing={

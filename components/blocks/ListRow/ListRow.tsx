@@ -1,6 +1,7 @@
 import type {FC, ReactNode} from 'react';
 import {Pressable, View, type PressableProps} from 'react-native';
 import {Text} from '@/components/blocks/Text/Text';
+import {joinDetails} from '@/utils/text/joinDetails';
 import {mergeClasses} from '@/utils/theme/mergeClasses';
 
 export interface ListRowProps extends PressableProps {
@@ -22,6 +23,7 @@ export const ListRow: FC<ListRowProps> = ({
 }) => (
   <Pressable
     role="button"
+    aria-label={joinDetails([title, subtitle])}
     className={mergeClasses(
       'min-h-14 flex-row items-center gap-3 px-4 py-2 active:bg-field',
       pressableProps.disabled && 'opacity-40',

@@ -60,7 +60,7 @@ export const performers = {
     action: 'Combine them',
     title: 'Is this the same {{name}}?',
     message:
-      '{{name}} is in your list twice. Combining puts all the records under the one you added first. This can’t be undone.',
+      '{{name}} is in your list twice. Combining keeps all the records, with the group and color of the one you added first. This can’t be undone.',
     confirm: 'Combine',
     cancel: 'Keep both',
   },

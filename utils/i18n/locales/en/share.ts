@@ -32,6 +32,8 @@ export const share = {
   permissionDenied: 'Nanmai isn’t allowed to add photos. You can still share the image with Create.',
   emptyHint: 'Log at least one photo in this period to create an image.',
   image: {
+    totalUnit_one: 'photo',
+    totalUnit_other: 'photos',
     rankingTitle: 'My favorites',
     title: {
       day: 'My day in photos',

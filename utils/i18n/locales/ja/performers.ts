@@ -62,7 +62,8 @@ export const performers: Translated<typeof en.performers> = {
     notice: '{{name}}がもう1人登録されています。',
     action: '1人にまとめる',
     title: '同じ{{name}}ですか？',
-    message: '{{name}}が2人登録されています。まとめると、すべての記録が先に登録したほうに移ります。元には戻せません。',
+    message:
+      '{{name}}が2人登録されています。まとめると、記録はすべて残り、グループとカラーは先に登録したほうになります。元には戻せません。',
     confirm: 'まとめる',
     cancel: '両方残す',
   },

@@ -35,6 +35,7 @@ export const share: Translated<typeof en.share> = {
   permissionDenied: '写真への追加が許可されていません。「作成してシェア」はそのまま使えます。',
   emptyHint: 'この期間に1枚以上記録すると、画像を作成できます。',
   image: {
+    totalUnit_other: '枚撮りました',
     rankingTitle: '推しランキング',
     title: {
       day: 'この日の現場まとめ',

@@ -15,6 +15,7 @@ interface ModeOptionProps {
 export const ModeOption: FC<ModeOptionProps> = ({title, lines, isSelected, onSelect}) => (
   <Pressable
     role="radio"
+    aria-label={`${title}: ${lines.join(' ')}`}
     aria-checked={isSelected}
     className={mergeClasses(
       'flex-row gap-3 rounded-button border-2 p-3 active:opacity-70',

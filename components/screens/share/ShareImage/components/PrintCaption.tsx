@@ -20,7 +20,7 @@ export const PrintCaption: FC<PrintCaptionProps> = ({entry: {name, group}, print
   return (
     <View className="self-center" style={{width}}>
       <ImageText
-        size={fitTwoLines(name, width, printWidth * 0.15, printWidth * 0.105)}
+        size={fitTwoLines(name, width, printWidth * 0.15, printWidth * 0.098)}
         weight="extrabold"
         color={LIGHT_COLORS.text}
         style={{textAlign: 'center'}}

@@ -29,7 +29,7 @@ export const RankingBody: FC<RankingBodyProps> = ({content: {stats, topN, showCo
 
   return (
     <View className="items-center" style={{gap: SECTION_GAP}}>
-      <View className="items-center justify-around" style={{height: printsHeight}}>
+      <View className="items-center justify-evenly" style={{height: printsHeight}}>
         {arrangePrints(entries.slice(0, printCount), printsHeight).map((prints, rowIndex) => (
           <View key={rowIndex} className="flex-row items-end" style={{gap: PRINT_GAP}}>
             {prints.map(({entry, width}, index) => (

@@ -29,7 +29,7 @@ export const SummaryTotals: FC<SummaryTotalsProps> = ({stats, isWide}) => {
         {totalText}
       </ImageText>
       <View className="gap-0.5">
-        <ImageText size={22}>{t('common.photoUnit', {count: stats.photoCount})}</ImageText>
+        <ImageText size={22}>{t('share.image.totalUnit', {count: stats.photoCount})}</ImageText>
         <ImageText size={18} weight="normal">
           {t('common.eventDayCount', {count: stats.eventDayCount})}
         </ImageText>

@@ -19,6 +19,7 @@ export const CaptureView: FC<CaptureViewProps> = ({ref, content}) => {
     <View
       ref={ref}
       aria-hidden
+      testID="capture-view"
       collapsable={false}
       style={{position: 'absolute', top: 0, left: -2 * width, backgroundColor: SHARE_THEMES[content.theme].gradient[1]}}
     >
