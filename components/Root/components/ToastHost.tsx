@@ -1,6 +1,7 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import type {FC} from 'react';
 import {Pressable, View} from 'react-native';
+import {useKeyboardState} from 'react-native-keyboard-controller';
 import {useReducedMotion} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig, type ToastConfigParams} from 'react-native-toast-message';
@@ -29,6 +30,8 @@ const ToastCard: FC<ToastConfigParams<{action?: ToastAction}>> = ({type, text1, 
       {action && (
         <Pressable
           role="button"
+          // Otherwise the library's pan responder takes over a press that moves by a few points.
+          cancelable={false}
           className="-mr-4 justify-center self-stretch px-4 active:opacity-60"
           onPress={() => {
             hide();
@@ -51,14 +54,24 @@ const TOAST_CONFIG: ToastConfig = {
 
 export const ToastHost: FC = () => {
   const insets = useSafeAreaInsets();
+  const keyboardHeight = useKeyboardState((state) => state.height);
   const duration = useReducedMotion() ? 0 : ANIMATION_DURATION_MS;
 
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 8}
-      animationConfig={{type: 'timing', duration}}
-    />
+    // The library itself avoids the keyboard on iOS only.
+    <View
+      className="absolute inset-x-0 top-0"
+      style={{bottom: Math.max(keyboardHeight - insets.bottom - TAB_BAR_HEIGHT, 0)}}
+      pointerEvents="box-none"
+    >
+      <Toast
+        config={TOAST_CONFIG}
+        swipeable={false}
+        avoidKeyboard={false}
+        position="bottom"
+        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 8}
+        animationConfig={{type: 'timing', duration}}
+      />
+    </View>
   );
 };

@@ -12,6 +12,7 @@ import {useContainer} from '@/hooks/useContainer';
 import {useDoubleTapGuard} from '@/hooks/useDoubleTapGuard';
 import {useLocalMutation} from '@/hooks/useLocalMutation';
 import {categoryInputSchema, type CategoryInput} from '@/services/CategoryService/categoryInputSchema';
+import {getNameErrorMessage} from '@/utils/i18n/getNameErrorMessage';
 
 interface CategoryNameSheetProps extends PropsWithChildren {
   title: string;
@@ -54,12 +55,9 @@ export const CategoryNameSheet: FC<CategoryNameSheetProps> = ({
   });
 
   function getErrorMessage(error: FieldError): string {
-    if (error.type === 'duplicate') {
-      return t('categories.duplicate');
-    }
-    return error.type === 'too_small'
-      ? t('common.nameRequired')
-      : t('common.tooLong', {maxLength: MAX_CATEGORY_NAME_LENGTH});
+    return error.type === 'duplicate'
+      ? t('categories.duplicate')
+      : getNameErrorMessage(error, MAX_CATEGORY_NAME_LENGTH, t);
   }
 
   return (
@@ -73,6 +71,7 @@ export const CategoryNameSheet: FC<CategoryNameSheetProps> = ({
           autoFocus={autoFocus}
           className="flex-1"
           getErrorMessage={getErrorMessage}
+          submitBehavior="submit"
           onSubmitEditing={() => submitForm()}
         />
         <Button

@@ -1,8 +1,8 @@
-import {useState, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {useController, type Control, type FieldError, type FieldPath, type FieldValues} from 'react-hook-form';
 import {TextField, type TextFieldProps} from '@/components/blocks/TextField/TextField';
 
-interface FormTextFieldProps<Values extends FieldValues, Output> extends TextFieldProps {
+interface FormTextFieldProps<Values extends FieldValues, Output> extends Omit<TextFieldProps, 'text'> {
   control: Control<Values, unknown, Output>;
   name: FieldPath<Values>;
   getErrorMessage: (error: FieldError) => string;
@@ -16,12 +16,10 @@ export function FormTextField<Values extends FieldValues, Output>({
   ...fieldProps
 }: FormTextFieldProps<Values, Output>): ReactElement {
   const {field, fieldState} = useController({control, name});
-  // React Native writes a changed defaultValue to the input, which would interrupt IME composition.
-  const [initialText] = useState<string>(field.value ?? '');
 
   return (
     <TextField
-      defaultValue={initialText}
+      text={field.value}
       onChangeText={field.onChange}
       errorMessage={fieldState.error && getErrorMessage(fieldState.error)}
       {...fieldProps}

@@ -4,6 +4,8 @@ import {View} from 'react-native';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {Text} from '@/components/blocks/Text/Text';
 
+import {useAnnouncement} from '@/hooks/useAnnouncement';
+
 interface PeriodStepperProps {
   label: string;
   unit: 'month' | 'year';
@@ -13,11 +15,12 @@ interface PeriodStepperProps {
 
 export const PeriodStepper: FC<PeriodStepperProps> = ({label, unit, hasNext, onStep}) => {
   const {t} = useTranslation();
+  useAnnouncement(label);
 
   return (
     <View className="flex-row items-center">
       <IconButton icon="chevron-back" label={t(`common.previous.${unit}`)} onPress={() => onStep(-1)} />
-      <Text variant="label" aria-live="polite" className="flex-1 text-center">
+      <Text variant="label" className="flex-1 text-center">
         {label}
       </Text>
       <IconButton

@@ -9,6 +9,8 @@ import {useDateFormatter} from '@/hooks/useDateFormatter';
 import type {RecordListItem} from '@/types/models/RecordListItem';
 import {joinDetails} from '@/utils/text/joinDetails';
 
+import {hideToast} from '@/utils/toast';
+
 interface RecordRowProps extends RecordListItem {
   titleField: 'performer' | 'date';
   isFirst: boolean;
@@ -23,6 +25,12 @@ export const RecordRow: FC<RecordRowProps> = memo(function RecordRow({titleField
   const title = titleField === 'performer' ? record.performerName : formatDate(record.date, 'weekdayMonthDay');
   const details = joinDetails([record.categoryName, record.memo]);
 
+  function openRecord(): void {
+    // Undo on a visible toast would delete the record while it is being edited.
+    hideToast();
+    navigation.navigate('RecordEdit', {recordId: record.id});
+  }
+
   return (
     <CardSegment isFirst={isFirst} isLast={isLast}>
       <ListRow
@@ -31,7 +39,7 @@ export const RecordRow: FC<RecordRowProps> = memo(function RecordRow({titleField
         leading={titleField === 'performer' && <ColorDot color={record.performerColor} />}
         trailing={<CountText count={record.count} />}
         aria-label={joinDetails([title, t('common.photoCount', {count: record.count}), details])}
-        onPress={() => navigation.navigate('RecordEdit', {recordId: record.id})}
+        onPress={openRecord}
       />
     </CardSegment>
   );

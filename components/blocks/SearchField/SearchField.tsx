@@ -1,5 +1,6 @@
-import {useState, type FC} from 'react';
+import {useRef, type ComponentRef, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {IconButton} from '@/components/blocks/IconButton/IconButton';
 import {TextField} from '@/components/blocks/TextField/TextField';
@@ -7,26 +8,24 @@ import {TextField} from '@/components/blocks/TextField/TextField';
 interface SearchFieldProps {
   placeholder: string;
   query: string;
-  errorMessage?: string;
   onChange: (query: string) => void;
 }
 
-export const SearchField: FC<SearchFieldProps> = ({placeholder, query, errorMessage, onChange}) => {
+export const SearchField: FC<SearchFieldProps> = ({placeholder, query, onChange}) => {
   const {t} = useTranslation();
-  // A new key remounts the uncontrolled input, which empties it.
-  const [clearCount, setClearCount] = useState(0);
+  const inputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   function clearQuery(): void {
-    setClearCount(clearCount + 1);
+    inputRef.current?.clear();
     onChange('');
   }
 
   return (
     <TextField
-      key={clearCount}
+      ref={inputRef}
+      text={query}
       label={placeholder}
       placeholder={placeholder}
-      errorMessage={errorMessage}
       autoCorrect={false}
       returnKeyType="search"
       onChangeText={onChange}

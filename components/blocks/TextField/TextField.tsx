@@ -1,11 +1,12 @@
 import {BottomSheetTextInput} from '@gorhom/bottom-sheet';
-import {use, type FC, type ReactNode} from 'react';
+import {use, type ComponentRef, type FC, type ReactNode, type Ref} from 'react';
 import {TextInput, View, type TextInputProps, type TextStyle} from 'react-native';
 import {InlineError} from '@/components/blocks/InlineError/InlineError';
 import {IsInSheetContext} from '@/components/blocks/Sheet/IsInSheetContext';
 import {usePalette} from '@/hooks/usePalette';
 import {mergeClasses} from '@/utils/theme/mergeClasses';
 import {FONT_FAMILIES, FONT_SIZES} from '@/utils/theme/tokens';
+import {useStableDefaultValue} from './useStableDefaultValue';
 
 const INPUT_STYLE: TextStyle = {
   flex: 1,
@@ -24,8 +25,11 @@ const VARIANT_CLASSES = {
 };
 
 // A controlled `value` and `maxLength` both interrupt Japanese IME composition, so the input is uncontrolled.
-export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'maxLength'> {
+export interface TextFieldProps extends Omit<TextInputProps, 'value' | 'defaultValue' | 'maxLength'> {
+  ref?: Ref<ComponentRef<typeof TextInput>>;
   label: string;
+  /** The initial text, and then what `onChangeText` last reported. A change of it does not change the input. */
+  text: string;
   variant?: keyof typeof VARIANT_CLASSES;
   errorMessage?: string;
   leading?: ReactNode;
@@ -39,10 +43,12 @@ export const TextField: FC<TextFieldProps> = ({
   leading,
   trailing,
   className,
+  text,
   ...inputProps
 }) => {
   const palette = usePalette();
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const defaultValue = useStableDefaultValue(text, palette.text);
+  const Input = use(IsInSheetContext) ? (BottomSheetTextInput as unknown as typeof TextInput) : TextInput;
 
   return (
     <View className={mergeClasses('gap-2', className)}>
@@ -56,6 +62,7 @@ export const TextField: FC<TextFieldProps> = ({
         {leading}
         <Input
           aria-label={label}
+          defaultValue={defaultValue}
           returnKeyType="done"
           maxFontSizeMultiplier={2}
           placeholderTextColor={palette.textMuted}

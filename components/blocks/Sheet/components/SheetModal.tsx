@@ -57,10 +57,7 @@ export const SheetModal: FC<SheetModalProps> = ({
     hideToast();
     modalRef.current?.present();
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      Keyboard.dismiss();
-    };
+    return () => subscription.remove();
   }, []);
 
   const renderBackdrop = useCallback(
@@ -70,7 +67,9 @@ export const SheetModal: FC<SheetModalProps> = ({
         accessible={false}
         appearsOnIndex={0}
         disappearsOnIndex={-1}
-        opacity={backdropOpacity}
+        // A view with an opacity near 0 receives no touches, so the transparency is in the color.
+        opacity={1}
+        style={[props.style, {backgroundColor: `rgba(0, 0, 0, ${backdropOpacity})`}]}
         pressBehavior={isLocked ? 'none' : 'close'}
       />
     ),

@@ -9,6 +9,7 @@ import {Section} from '@/components/blocks/Section/Section';
 import {StackHeader} from '@/components/blocks/StackHeader/StackHeader';
 import {MAX_GROUP_LENGTH, MAX_PERFORMER_NAME_LENGTH} from '@/contract/limits';
 import type {PerformerInput} from '@/services/PerformerService/performerInputSchema';
+import {getNameErrorMessage} from '@/utils/i18n/getNameErrorMessage';
 import {ColorPicker} from './components/ColorPicker';
 
 interface PerformerFormProps extends PropsWithChildren {
@@ -37,11 +38,7 @@ export const PerformerForm: FC<PerformerFormProps> = ({title, control, autoFocus
             autoFocus={autoFocus}
             autoCapitalize="words"
             spellCheck={false}
-            getErrorMessage={(error) =>
-              error.type === 'too_small'
-                ? t('common.nameRequired')
-                : t('common.tooLong', {maxLength: MAX_PERFORMER_NAME_LENGTH})
-            }
+            getErrorMessage={(error) => getNameErrorMessage(error, MAX_PERFORMER_NAME_LENGTH, t)}
           />
         </Section>
         <Section title={t('performers.group')}>

@@ -21,7 +21,7 @@ test.each([
   expect(countPrints(createEntries(ranks))).toBe(expectedPrintCount);
 });
 
-test('centers a single winner', () => {
+test('centers the only entry of rank 1', () => {
   const [prints] = arrangePrints(createEntries([1, 2, 3]), 400);
 
   expect(prints.map(({entry}) => entry.rank)).toEqual([2, 1, 3]);

@@ -3,7 +3,7 @@ import {sumBy} from '@/utils/sumBy';
 import {truncateText} from '@/utils/text/truncateText';
 
 const MAX_NAME_LENGTH = 16;
-const PODIUM_SIZE = 3;
+const DEFAULT_PRINT_COUNT = 3;
 const MAX_PRINT_WIDTH = 250;
 const PRINT_AREA_WIDTH = 496;
 const LOWER_RANK_SCALE = 0.78;
@@ -11,7 +11,7 @@ const LOWER_RANK_SCALE = 0.78;
 const PRINT_HEIGHT_RATIO = 1.7;
 export const PRINT_GAP = 6;
 
-export interface PlacedPrint {
+interface PlacedPrint {
   entry: RankingEntry;
   width: number;
 }
@@ -27,19 +27,19 @@ export function selectListedEntries(ranking: RankingEntry[], topN: number): Rank
 
 /**
  * Returns how many leading entries are drawn as prints; the rest are rows. The boundary never splits a tie: every
- * entry of rank 1 is a print, and a lower tie that does not fit on the podium becomes rows.
+ * entry of rank 1 is a print, and a lower tie that would exceed three prints becomes rows.
  */
 export function countPrints(entries: RankingEntry[]): number {
-  const firstRankOffPodium = entries[PODIUM_SIZE]?.rank ?? Infinity;
-  return entries.filter((entry) => entry.rank === 1 || entry.rank < firstRankOffPodium).length;
+  const firstRowRank = entries[DEFAULT_PRINT_COUNT]?.rank ?? Infinity;
+  return entries.filter((entry) => entry.rank === 1 || entry.rank < firstRowRank).length;
 }
 
 function getRankScale(entry: RankingEntry): number {
   return entry.rank === 1 ? 1 : LOWER_RANK_SCALE;
 }
 
-/** A single winner of three stands in the center. */
-function orderForPodium(entries: RankingEntry[]): RankingEntry[] {
+/** Of three entries, the first goes to the middle unless it is tied. */
+function centerFirstRank(entries: RankingEntry[]): RankingEntry[] {
   const [first, second, third] = entries;
   return first && second && third && second.rank > 1 ? [second, first, third] : entries;
 }
@@ -54,9 +54,10 @@ function getPrintWidth(rows: RankingEntry[][], height: number): number {
 /** Arranges `entries` in one row or, when that makes the prints of a large tie bigger, in two. */
 export function arrangePrints(entries: RankingEntry[], height: number): PlacedPrint[][] {
   const splitIndex = Math.ceil(entries.length / 2);
-  const oneRow = [orderForPodium(entries)];
+  const oneRow = [centerFirstRank(entries)];
   const twoRows = [entries.slice(0, splitIndex), entries.slice(splitIndex)];
-  const hasTwoRows = entries.length > PODIUM_SIZE && getPrintWidth(twoRows, height) > getPrintWidth(oneRow, height);
+  const hasTwoRows =
+    entries.length > DEFAULT_PRINT_COUNT && getPrintWidth(twoRows, height) > getPrintWidth(oneRow, height);
   const rows = hasTwoRows ? twoRows : oneRow;
   const printWidth = getPrintWidth(rows, height);
   return rows.map((row) => row.map((entry) => ({entry, width: Math.floor(printWidth * getRankScale(entry))})));

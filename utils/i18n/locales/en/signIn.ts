@@ -5,6 +5,7 @@ export const signIn = {
     message: 'We’ll email you a six-digit code. No password needed.',
     label: 'Email',
     send: 'Send code',
+    enterCode: 'I already have a code',
     privacy: 'Your email is used only to sign in to your backup.',
   },
   code: {

@@ -8,6 +8,7 @@ export const signIn: Translated<typeof en.signIn> = {
     message: '6桁のコードをメールでお送りします。パスワードは不要です。',
     label: 'メールアドレス',
     send: 'コードを送信',
+    enterCode: '届いているコードを入力する',
     privacy: 'メールアドレスはバックアップへのサインインにのみ使用します。',
   },
   code: {

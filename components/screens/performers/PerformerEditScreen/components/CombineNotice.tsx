@@ -21,14 +21,14 @@ export const CombineNotice: FC<CombineNoticeProps> = ({performer, onCombined}) =
   const duplicate = useLocalQuery(['duplicatePerformer', performer.id], () =>
     deduplicationService.findDuplicatePerformer(performer.id),
   );
-  const combineWith = useLocalMutation(
+  const combinePerformers = useLocalMutation(
     (duplicateId: string) => deduplicationService.combinePerformers(performer.id, duplicateId),
     onCombined,
   );
 
   async function offerCombining(other: Performer): Promise<void> {
     if (await confirmCombining(performer, other)) {
-      combineWith(other.id);
+      combinePerformers(other.id);
     }
   }
 

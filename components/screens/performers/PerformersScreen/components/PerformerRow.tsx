@@ -11,6 +11,9 @@ import type {PerformerWithTotal} from '@/services/PerformerService/PerformerServ
 import {playSelectionHaptic} from '@/utils/haptics';
 import {joinDetails} from '@/utils/text/joinDetails';
 
+/** Keeps a tap, or a scroll that starts on the handle, from lifting the row. */
+const DRAG_DELAY_MS = 120;
+
 interface PerformerRowProps {
   performer: PerformerWithTotal;
   isMovable: boolean;
@@ -50,7 +53,8 @@ export const PerformerRow: FC<PerformerRowProps> = ({performer, isMovable, onMov
           aria-hidden
           testID="drag-handle"
           className="absolute inset-y-0 right-0 w-12 items-center justify-center"
-          onPressIn={() => {
+          delayLongPress={DRAG_DELAY_MS}
+          onLongPress={() => {
             playSelectionHaptic();
             startDrag();
           }}

@@ -13,14 +13,13 @@ interface AccountSectionProps {
 export const AccountSection: FC<AccountSectionProps> = ({summary}) => {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {authService, dataResetService, reminderService} = useContainer();
+  const {authService, dataResetService} = useContainer();
   const isSignedIn = summary.status !== 'unavailable' && summary.status !== 'signedOut';
   const isBackupRunning = summary.status === 'running';
 
   async function deleteAllData(): Promise<void> {
     await dataResetService.deleteAllData();
-    await reminderService.rescheduleReminders();
-    // A new route remounts the tabs, which clears their typed text, dates and filters.
+    // A new route remounts the tabs, which clears their state and cancels the reminders by rescheduling.
     navigation.reset({routes: [{name: 'Tabs'}]});
   }
 

@@ -1,30 +1,42 @@
-import WheelPicker from '@quidone/react-native-wheel-picker';
-import {useMemo, type FC} from 'react';
+import WheelPicker, {type RenderItem} from '@quidone/react-native-wheel-picker';
+import {useMemo, useState, type FC} from 'react';
 import {View} from 'react-native';
-import {usePalette} from '@/hooks/usePalette';
+import {Text} from '@/components/blocks/Text/Text';
 import {formatTwoDigits} from '@/utils/formatNumber';
 import {playSelectionHaptic} from '@/utils/haptics';
-import {FONT_FAMILIES, FONT_SIZES} from '@/utils/theme/tokens';
 
+const ITEM_HEIGHT = 44;
 const ACCESSIBILITY_ACTIONS = [{name: 'increment'}, {name: 'decrement'}];
+
+// The library's own item scales its line height with the system text size, beyond the height of the row.
+const renderItem: RenderItem<{value: number}> = ({item}) => (
+  <View className="items-center justify-center" style={{height: ITEM_HEIGHT}}>
+    <Text variant="heading" className="font-semibold">
+      {formatTwoDigits(item.value)}
+    </Text>
+  </View>
+);
 
 interface NumberWheelProps {
   label: string;
   /** The wheel offers 0 to `valueCount - 1`. */
   valueCount: number;
-  value: number;
+  initialValue: number;
+  /** Called for each value that passes the center, also while the wheel is still moving. */
   onChange: (value: number) => void;
 }
 
-export const NumberWheel: FC<NumberWheelProps> = ({label, valueCount, value, onChange}) => {
-  const palette = usePalette();
-  const items = useMemo(
-    () => Array.from({length: valueCount}, (_, index) => ({value: index, label: formatTwoDigits(index)})),
-    [valueCount],
-  );
+export const NumberWheel: FC<NumberWheelProps> = ({label, valueCount, initialValue, onChange}) => {
+  const [settledValue, setSettledValue] = useState(initialValue);
+  const items = useMemo(() => Array.from({length: valueCount}, (_, value) => ({value})), [valueCount]);
+
+  function settleValue(value: number): void {
+    setSettledValue(value);
+    onChange(value);
+  }
 
   function stepValue(step: -1 | 1): void {
-    onChange((value + step + valueCount) % valueCount);
+    settleValue((settledValue + step + valueCount) % valueCount);
   }
 
   return (
@@ -32,20 +44,23 @@ export const NumberWheel: FC<NumberWheelProps> = ({label, valueCount, value, onC
       accessible
       accessibilityRole="adjustable"
       aria-label={label}
-      aria-valuetext={String(value)}
+      aria-valuetext={String(settledValue)}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={({nativeEvent}) => stepValue(nativeEvent.actionName === 'increment' ? 1 : -1)}
     >
       <WheelPicker
         data={items}
-        value={value}
+        value={settledValue}
         width={88}
-        itemHeight={44}
+        itemHeight={ITEM_HEIGHT}
         enableScrollByTapOnItem
+        renderItem={renderItem}
         renderOverlay={null}
-        itemTextStyle={{fontFamily: FONT_FAMILIES.semibold, fontSize: FONT_SIZES.heading, color: palette.text}}
-        onValueChanging={playSelectionHaptic}
-        onValueChanged={({item}) => onChange(item.value)}
+        onValueChanging={({item}) => {
+          playSelectionHaptic();
+          onChange(item.value);
+        }}
+        onValueChanged={({item}) => settleValue(item.value)}
       />
     </View>
   );

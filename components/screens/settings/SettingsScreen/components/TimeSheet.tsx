@@ -27,11 +27,11 @@ export const TimeSheet: FC<TimeSheetProps> = ({title, description, initialTime, 
         <Text variant="caption">{description}</Text>
         <View className="flex-row items-center justify-center">
           <View className="absolute inset-x-0 h-11 rounded-field bg-field" />
-          <NumberWheel label={t('reminders.hour')} valueCount={24} value={hour} onChange={setHour} />
+          <NumberWheel label={t('reminders.hour')} valueCount={24} initialValue={hour} onChange={setHour} />
           <Text variant="heading" allowFontScaling={false} aria-hidden>
             :
           </Text>
-          <NumberWheel label={t('reminders.minute')} valueCount={60} value={minute} onChange={setMinute} />
+          <NumberWheel label={t('reminders.minute')} valueCount={60} initialValue={minute} onChange={setMinute} />
         </View>
         <Button
           label={t('reminders.setTime')}

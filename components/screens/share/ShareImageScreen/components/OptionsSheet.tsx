@@ -21,6 +21,10 @@ import type {ShareOptions} from '../useShareOptions';
 /** The height above the bottom margin at the default text size, which the preview leaves free. */
 export const OPTIONS_SHEET_HEIGHT = 290;
 
+function isValidTitle(text: string): boolean {
+  return shareTitleSchema.safeParse(cleanText(text)).success;
+}
+
 interface OptionsSheetProps {
   options: ShareOptions;
   defaultTitle: string;
@@ -31,14 +35,13 @@ interface OptionsSheetProps {
 export const OptionsSheet: FC<OptionsSheetProps> = ({options, defaultTitle, onChange, onClose}) => {
   const {t} = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [initialTitle] = useState(options.title);
-  const [isTitleTooLong, setIsTitleTooLong] = useState(false);
+  const [typedTitle, setTypedTitle] = useState(options.title);
+  const isTitleTooLong = !isValidTitle(typedTitle);
 
   function changeTitle(text: string): void {
-    const result = shareTitleSchema.safeParse(cleanText(text));
-    setIsTitleTooLong(!result.success);
-    if (result.success) {
-      onChange({title: result.data});
+    setTypedTitle(text);
+    if (isValidTitle(text)) {
+      onChange({title: cleanText(text)});
     }
   }
 
@@ -59,7 +62,7 @@ export const OptionsSheet: FC<OptionsSheetProps> = ({options, defaultTitle, onCh
             </Text>
           }
           placeholder={defaultTitle}
-          defaultValue={initialTitle}
+          text={typedTitle}
           errorMessage={isTitleTooLong ? t('common.tooLong', {maxLength: MAX_SHARE_TITLE_LENGTH}) : undefined}
           onChangeText={changeTitle}
         />
