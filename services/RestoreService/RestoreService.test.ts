@@ -1,9 +1,9 @@
 import {sql} from 'drizzle-orm';
 import type {Snapshot} from '@/contract/snapshot';
 import {buildCategory, buildPerformer, buildRecord, buildSnapshot} from '@/test/helpers/fixtures';
+import {EMAIL} from '@/test/model/FakeServer';
 import {buildTombstone, FIVE_RECORD_ROWS, LATER} from '@/test/model/mergeFixtures';
 import {launchSignedInPhone, launchUpToDatePhone} from '@/test/model/TestPhone';
-import {EMAIL} from '@/test/model/TestServer';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 
 jest.useFakeTimers({now: new Date('2026-06-01T00:00:00.000Z')});

@@ -1,3 +1,4 @@
+import type {RemoteBackup} from '@/contract/api';
 import type {Database} from '@/db/Database';
 import type {BackupStateStore} from '@/services/BackupStateStore/BackupStateStore';
 import {pairDuplicates} from '@/services/DeduplicationService/duplicates';
@@ -6,7 +7,6 @@ import type {SessionService} from '@/services/SessionService/SessionService';
 import type {SettingsService} from '@/services/SettingsService/SettingsService';
 import {hasEqualRows, subtractRows} from '@/services/SnapshotStore/snapshotRows';
 import type {SnapshotStore} from '@/services/SnapshotStore/SnapshotStore';
-import type {RemoteBackup} from '@/types/dependencies/BackupApi';
 import {compareRestoreModes} from './compareRestoreModes';
 import {countChanges, diffSnapshots} from './diffSnapshots';
 import {adoptSnapshot, mergeSnapshots} from './mergeSnapshots';
@@ -38,8 +38,18 @@ export class RestoreService {
         return null;
       }
       const comparison = compareRestoreModes(this.snapshotStore.readRows(), backup.snapshot);
-      return {...comparison, backedUpAt: backup.updatedAt, backup, userId: this.stateStore.getState().userId};
+      const {userId, changeCount} = this.stateStore.getState();
+      return {...comparison, backedUpAt: backup.updatedAt, backup, userId, changeCount};
     });
+  }
+
+  /** Compares the downloaded backup of `preview` with the current rows. */
+  refreshPreview(preview: RestorePreview): RestorePreview {
+    const {changeCount} = this.stateStore.getState();
+    if (changeCount === preview.changeCount) {
+      return preview;
+    }
+    return {...preview, ...compareRestoreModes(this.snapshotStore.readRows(), preview.backup.snapshot), changeCount};
   }
 
   /** Needs no network. The result is computed from the current rows, which may have changed since `preview`. */

@@ -11,7 +11,7 @@ interface TableDiff<T extends Entity> {
   removed: T[];
 }
 
-export interface SnapshotDiff {
+interface SnapshotDiff {
   performers: TableDiff<Performer>;
   categories: TableDiff<Category>;
   records: TableDiff<PhotoRecord>;

@@ -1,5 +1,5 @@
+import type {RemoteBackup} from '@/contract/api';
 import type {Timestamp} from '@/contract/fields';
-import type {RemoteBackup} from '@/types/dependencies/BackupApi';
 import type {RecordDifference} from './RecordDifference';
 import type {RestoreChanges} from './RestoreChanges';
 
@@ -23,4 +23,6 @@ export interface RestorePreview extends RestoreComparison {
   backup: RemoteBackup;
   /** The user who downloaded `backup`. */
   userId: string | null;
+  /** The phone's row change counter at the time of the comparison. */
+  changeCount: number;
 }

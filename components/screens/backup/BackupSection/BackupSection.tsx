@@ -53,7 +53,7 @@ export const BackupSection: FC<BackupSectionProps> = ({summary, pendingAction, o
       {step?.type === 'noBackup' && <NoBackupSheet onBackUp={() => startAction('backUp')} onClose={closeStep} />}
       {step?.type === 'preview' && (
         <RestoreSheet
-          preview={step.preview}
+          initialPreview={step.preview}
           isConflict={step.isConflict}
           isRestoring={isRestoring}
           onRestore={(mode) => applyRestore(step, mode)}

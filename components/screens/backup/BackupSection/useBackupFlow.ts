@@ -12,7 +12,7 @@ import {playSuccessHaptic} from '@/utils/haptics';
 import {showErrorToast, showSuccessToast} from '@/utils/toast';
 
 /** `isConflict` means that an upload was refused because the backup holds changes that this phone lacks. */
-export interface PreviewStep {
+interface PreviewStep {
   type: 'preview';
   preview: RestorePreview;
   isConflict: boolean;

@@ -5,6 +5,8 @@ import {Button} from '@/components/blocks/Button/Button';
 import {Sheet} from '@/components/blocks/Sheet/Sheet';
 import {Text} from '@/components/blocks/Text/Text';
 import {useConfirmation} from '@/hooks/useConfirmation';
+import {useContainer} from '@/hooks/useContainer';
+import {useLocalQuery} from '@/hooks/useLocalQuery';
 import type {RestoreMode} from '@/services/RestoreService/types/RestoreMode';
 import type {RestorePreview} from '@/services/RestoreService/types/RestorePreview';
 import {joinDetails} from '@/utils/text/joinDetails';
@@ -14,7 +16,7 @@ import {DifferencesSheet} from './components/DifferencesSheet';
 import {ModeOption} from './components/ModeOption';
 
 interface RestoreSheetProps {
-  preview: RestorePreview;
+  initialPreview: RestorePreview;
   /** Offers "Merge, then back up" as the only choice. */
   isConflict: boolean;
   isRestoring: boolean;
@@ -22,12 +24,17 @@ interface RestoreSheetProps {
   onClose: () => void;
 }
 
-export const RestoreSheet: FC<RestoreSheetProps> = ({preview, isConflict, isRestoring, onRestore, onClose}) => {
+export const RestoreSheet: FC<RestoreSheetProps> = ({initialPreview, isConflict, isRestoring, onRestore, onClose}) => {
   const {t} = useTranslation();
   const formatTimestamp = useTimestampFormatter();
   const requestConfirmation = useConfirmation();
   const [mode, setMode] = useState<RestoreMode>('merge');
   const [isListOpen, setIsListOpen] = useState(false);
+  const {restoreService} = useContainer();
+  // The user can log records in another tab between the download and the choice.
+  const preview = useLocalQuery(['restorePreview', initialPreview.backup.revision], () =>
+    restoreService.refreshPreview(initialPreview),
+  );
   const {keptLocalRecordCount, discardedChangeCount, differences} = preview;
   const keptLines = keptLocalRecordCount > 0 ? [t('backup.restore.keptRecords', {count: keptLocalRecordCount})] : [];
 

@@ -10,10 +10,14 @@ import {Section} from '@/components/blocks/Section/Section';
 import {codeRequestSchema} from '@/contract/api';
 import {useContainer} from '@/hooks/useContainer';
 import {useLanguage} from '@/hooks/useLanguage';
+import {getFailureReason} from '@/services/OperationLock/getFailureReason';
 import {getSignInErrorMessage} from '../getSignInErrorMessage';
 import {StepIntro} from './StepIntro';
 
 const emailFormSchema = codeRequestSchema.pick({email: true});
+
+// After these failures, a valid code can be in the user's inbox.
+const POSSIBLY_SENT_REASONS = ['rateLimited', 'timeout'];
 
 interface EmailStepProps {
   initialEmail: string;
@@ -59,6 +63,13 @@ export const EmailStep: FC<EmailStepProps> = ({initialEmail, onCodeSent}) => {
       </Section>
       <Section footnote={t('signIn.email.privacy')}>
         <Button label={t('signIn.email.send')} isBusy={codeRequest.isPending} onPress={submitForm} />
+        {codeRequest.isError && POSSIBLY_SENT_REASONS.includes(getFailureReason(codeRequest.error)) && (
+          <Button
+            variant="text"
+            label={t('signIn.email.enterCode')}
+            onPress={() => onCodeSent(codeRequest.variables)}
+          />
+        )}
       </Section>
     </>
   );
