@@ -29,6 +29,15 @@ describe('findDuplicatePerformer', () => {
 });
 
 describe('combinePerformers', () => {
+  test('unarchives the surviving performer when the duplicate is active', async () => {
+    const {deduplicationService, performerService} = await launchPhoneWithDuplicate();
+    performerService.updatePerformer('mika', {archived: true});
+
+    await deduplicationService.combinePerformers('mika', 'duplicate');
+
+    expect(performerService.getPerformer('mika').archived).toBe(false);
+  });
+
   test.each([
     ['mika', 'duplicate'],
     ['duplicate', 'mika'],

@@ -30,7 +30,7 @@ export class DeduplicationService {
     const first = this.performerService.getPerformer(firstId);
     const second = this.performerService.getPerformer(secondId);
     const [survivor, duplicate] = compareByCreation(first, second) < 0 ? [first, second] : [second, first];
-    this.replacePerformer(duplicate, survivor.id);
+    this.replacePerformer(duplicate, survivor);
     if (this.settingsService.getSettings().app.lastPerformerId === duplicate.id) {
       await this.settingsService.updateSettings('app', {lastPerformerId: survivor.id});
     }
@@ -38,10 +38,12 @@ export class DeduplicationService {
   }
 
   /** The records keep their `updatedAt`: a new one would override an edit from another phone in a merge. */
-  private replacePerformer({id, updatedAt}: Performer, replacementId: string): void {
+  private replacePerformer({id, updatedAt, archived}: Performer, survivor: Performer): void {
+    const replacementId = survivor.id;
     const deletedAt = getNextTimestamp(updatedAt);
     this.database.transaction((transaction) => {
       transaction.update(records).set({performerId: replacementId}).where(eq(records.performerId, id)).run();
+      this.performerService.updatePerformer(replacementId, {archived: archived && survivor.archived});
       transaction.delete(performers).where(eq(performers.id, id)).run();
       transaction.insert(tombstones).values({entityType: 'performer', id, deletedAt, replacementId}).run();
     });

@@ -33,3 +33,11 @@ test('puts each performer in at most one pair', () => {
 
   expect(pairs).toMatchObject([{localPerformer: {id: 'local-1'}, backupPerformer: {id: 'mika'}}]);
 });
+
+test('pairs equal groups before an empty group', () => {
+  const localPerformers = [buildPerformer({id: 'no-group'}), buildPerformer({id: 'local', group: 'Lumière'})];
+
+  const pairs = pairDuplicates(localPerformers, [buildPerformer({id: 'backup', group: 'Lumière'})]);
+
+  expect(pairs).toMatchObject([{localPerformer: {id: 'local'}, backupPerformer: {id: 'backup'}}]);
+});
