@@ -301,3 +301,20 @@ describe('addTapListener', () => {
     },
   );
 });
+
+test.each([
+  ['denied', '2028-01-31T21:10', 'monthEnd:2028-01'],
+  ['denied', '2028-01-31T22:10', 'monthEnd:2028-02'],
+  ['granted', '2028-01-31T21:10', 'monthEnd:2028-02'],
+])(
+  'with exact alarms %s, rescheduling at %s leaves %s as the first notification',
+  async (permission, now, expectedId) => {
+    scheduler.exactAlarmPermission = permission;
+    await service.setReminderEnabled('monthEnd', true);
+    jest.setSystemTime(new Date(now));
+
+    await service.rescheduleReminders();
+
+    expect(getScheduledIds()[0]).toBe(expectedId);
+  },
+);

@@ -1,11 +1,12 @@
 import {Mutex} from 'async-mutex';
+import {subHours} from 'date-fns/subHours';
 import type {SettingsService} from '@/services/SettingsService/SettingsService';
 import type {LocalNotification, Scheduler} from '@/types/dependencies/Scheduler';
 import {getUpcomingReminders} from './getUpcomingReminders';
 import {parseNotificationId, REMINDER_KINDS, toNotificationId, type Reminder, type ReminderKind} from './reminder';
 import type {ReminderTexts} from './ReminderTexts';
 
-export interface ReminderStatus {
+interface ReminderStatus {
   /** The permission was refused or revoked, and has not been granted since. */
   areNotificationsBlocked: boolean;
   /** A reminder is enabled, and Android can deliver it late until the exact-alarm permission is granted. */
@@ -55,7 +56,12 @@ export class ReminderService {
 
   /** Never prompts. Disables both reminders when the notification permission was revoked. */
   rescheduleReminders(): Promise<void> {
-    return this.mutex.runExclusive(() => this.syncNotifications());
+    return this.mutex.runExclusive(async () => {
+      await this.disableRemindersIfRevoked();
+      if (!(await this.isLateDeliveryPossible())) {
+        await this.syncNotifications();
+      }
+    });
   }
 
   async requestExactAlarmPermission(): Promise<void> {
@@ -91,6 +97,16 @@ export class ReminderService {
       await this.scheduler.scheduleNotification(notification);
     }
     await this.settingsService.updateSettings('reminders', {scheduledIds: notifications.map(({id}) => id)});
+  }
+
+  /** Without exact alarms, Android can deliver a reminder up to an hour late, and rescheduling would cancel it. */
+  private async isLateDeliveryPossible(): Promise<boolean> {
+    const {reminders} = this.settingsService.getSettings();
+    const now = new Date();
+    const hasRecentReminder = this.getEnabledKinds()
+      .flatMap((kind) => getUpcomingReminders(kind, reminders[`${kind}Time`], subHours(now, 1)))
+      .some((reminder) => reminder.date <= now && reminders.scheduledIds.includes(toNotificationId(reminder)));
+    return hasRecentReminder && (await this.scheduler.getExactAlarmPermission()) !== 'granted';
   }
 
   private async disableRemindersIfRevoked(): Promise<void> {

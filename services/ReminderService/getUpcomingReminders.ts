@@ -6,7 +6,7 @@ import type {Reminder, ReminderKind} from './reminder';
 
 const SCHEDULED_MONTH_COUNT = 12;
 
-export interface UpcomingReminder extends Reminder {
+interface UpcomingReminder extends Reminder {
   date: Date;
 }
 
