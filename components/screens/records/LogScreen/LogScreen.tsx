@@ -1,4 +1,4 @@
-import type {FC} from 'react';
+import {useCallback, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {TabHeader} from '@/components/blocks/TabHeader/TabHeader';
@@ -22,6 +22,11 @@ export const LogScreen: FC<TabScreenProps<'Log'>> = ({navigation, route}) => {
   const performerId =
     [route.params?.performerId, lastPerformerId].find((id) => id && activeIds.includes(id)) ?? activeIds[0];
 
+  const selectPerformer = useCallback(
+    (selectedId: string) => navigation.setParams({performerId: selectedId}),
+    [navigation],
+  );
+
   if (!performerId) {
     return (
       <Screen>
@@ -37,11 +42,7 @@ export const LogScreen: FC<TabScreenProps<'Log'>> = ({navigation, route}) => {
       </TabHeader>
       <MonthRecordList month={toYearMonth(date)}>
         {date !== today && <BackdateBanner onBackToToday={() => selectDate(today)} />}
-        <LogForm
-          date={date}
-          performerId={performerId}
-          onPerformerChange={(selectedId) => navigation.setParams({performerId: selectedId})}
-        />
+        <LogForm date={date} performerId={performerId} onPerformerChange={selectPerformer} />
       </MonthRecordList>
     </Screen>
   );

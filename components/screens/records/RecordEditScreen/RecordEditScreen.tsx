@@ -57,6 +57,7 @@ export const RecordEditScreen: FC<StackScreenProps<'RecordEdit'>> = ({route}) =>
         <RecordForm
           form={form}
           performerId={performerId}
+          storedPerformerId={record.performerId}
           categoryId={categoryId}
           onPerformerChange={setPerformerId}
           onCategoryChange={setCategoryId}

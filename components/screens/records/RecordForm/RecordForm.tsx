@@ -15,6 +15,8 @@ export const RECORD_FORM_KEYBOARD_OFFSET = 164;
 interface RecordFormProps {
   form: RecordFormHandle;
   performerId: string;
+  /** The performer of the record that is being edited, who is offered even when archived. */
+  storedPerformerId?: string;
   categoryId: string | null;
   onPerformerChange: (performerId: string) => void;
   onCategoryChange: (categoryId: string | null) => void;
@@ -27,6 +29,7 @@ interface RecordFormProps {
 export const RecordForm: FC<RecordFormProps> = ({
   form,
   performerId,
+  storedPerformerId,
   categoryId,
   onPerformerChange,
   onCategoryChange,
@@ -38,7 +41,12 @@ export const RecordForm: FC<RecordFormProps> = ({
 
   return (
     <Card className="gap-3 pt-[13px]">
-      <PerformerPicker selectedId={performerId} onSelect={onPerformerChange} onAdd={onAddPerformer} />
+      <PerformerPicker
+        selectedId={performerId}
+        storedId={storedPerformerId}
+        onSelect={onPerformerChange}
+        onAdd={onAddPerformer}
+      />
       <CountStepper control={form.control} />
       <View className="flex-row items-start gap-2">
         <CategoryPicker selectedId={categoryId} onSelect={onCategoryChange} />

@@ -9,7 +9,9 @@ export function selectChipPerformers(performers: Performer[], selectedId: string
   return selected ? [...performers.slice(0, MAX_CHIP_COUNT - 1), selected] : performers.slice(0, MAX_CHIP_COUNT);
 }
 
-export function hasNamesake(performer: Performer, performers: Performer[]): boolean {
-  const name = normalizeName(performer.name);
-  return performers.some((other) => other.id !== performer.id && normalizeName(other.name) === name);
+/** Returns the performers whose normalized name occurs more than once. */
+export function findNamesakes(performers: Performer[]): Performer[] {
+  const names = performers.map((performer) => normalizeName(performer.name));
+  const isRepeated = names.map((name) => names.indexOf(name) !== names.lastIndexOf(name));
+  return performers.filter((_, index) => isRepeated[index]);
 }

@@ -2,11 +2,9 @@ import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
-import {CardSegment} from '@/components/blocks/CardSegment/CardSegment';
 import {EmptyState} from '@/components/blocks/EmptyState/EmptyState';
 import {Screen} from '@/components/blocks/Screen/Screen';
 import {TabHeader} from '@/components/blocks/TabHeader/TabHeader';
-import {VirtualList} from '@/components/blocks/VirtualList/VirtualList';
 import {useCategoryFilter} from '@/hooks/useCategoryFilter';
 import {usePeriodStats} from '@/hooks/usePeriodStats';
 import {useToday} from '@/hooks/useToday';
@@ -14,9 +12,9 @@ import type {TabScreenProps} from '@/routes/types/paramLists';
 import type {StatsPeriod} from '@/types/models/Period';
 import {toYearMonth} from '@/utils/date/yearMonth';
 import {CategoryFilterChips} from './components/CategoryFilterChips';
+import {PerformerDonut} from './components/PerformerDonut';
 import {PeriodControls} from './components/PeriodControls';
-import {RankingRow} from './components/RankingRow';
-import {ShareDonut} from './components/ShareDonut';
+import {RankingList} from './components/RankingList';
 import {ShareSuggestion} from './components/ShareSuggestion';
 import {TotalsCard} from './components/TotalsCard';
 
@@ -36,56 +34,38 @@ export const StatsScreen: FC<TabScreenProps<'Stats'>> = ({navigation, route}) =>
       <TabHeader title={t('stats.title')}>
         <Button variant="pill" icon="share-outline" label={t('stats.share')} onPress={openBuilder} />
       </TabHeader>
-      <VirtualList
-        data={stats.ranking}
-        keyExtractor={(entry) => entry.performerId}
-        ListHeaderComponent={
-          <View>
-            {isShareSuggested && (
-              <ShareSuggestion
-                month={period.month}
-                onOpen={openBuilder}
-                onDismiss={() => navigation.setParams({suggestedMonth: undefined})}
-              />
-            )}
-            <PeriodControls period={period} recordRange={stats.recordRange} today={today} onChange={selectPeriod} />
-            <CategoryFilterChips
-              filter={filter}
-              onChange={(nextFilter) => navigation.setParams({filter: nextFilter})}
-            />
-            {stats.photoCount > 0 && (
-              <View className="gap-3">
-                <TotalsCard
-                  period={period}
-                  filter={filter}
-                  stats={stats}
-                  onSelectMonth={(month) => selectPeriod({type: 'month', month})}
-                />
-                <ShareDonut ranking={stats.ranking} />
-              </View>
-            )}
-          </View>
-        }
-        renderItem={({item: entry, index}) => (
-          <CardSegment isFirst={false} isLast={index === stats.ranking.length - 1}>
-            <RankingRow
-              entry={entry}
-              maxCount={stats.ranking[0]?.photoCount ?? entry.photoCount}
-              onPress={() => navigation.navigate('PerformerDetail', {performerId: entry.performerId, filter})}
-            />
-          </CardSegment>
+      <RankingList
+        ranking={stats.ranking}
+        onSelect={(performerId) => navigation.navigate('PerformerDetail', {performerId, filter})}
+      >
+        {isShareSuggested && (
+          <ShareSuggestion
+            month={period.month}
+            onOpen={openBuilder}
+            onDismiss={() => navigation.setParams({suggestedMonth: undefined})}
+          />
         )}
-        ListEmptyComponent={
-          <View className="pt-6">
-            <EmptyState
-              icon="stats-chart"
-              printWidth={76}
-              title={t('stats.empty.title')}
-              message={t(filter.type === 'all' ? 'stats.empty.message' : 'stats.empty.filteredMessage')}
+        <PeriodControls period={period} recordRange={stats.recordRange} today={today} onChange={selectPeriod} />
+        <CategoryFilterChips filter={filter} onChange={(nextFilter) => navigation.setParams({filter: nextFilter})} />
+        {stats.photoCount === 0 ? (
+          <EmptyState
+            icon="stats-chart"
+            printWidth={76}
+            title={t('stats.empty.title')}
+            message={t(filter.type === 'all' ? 'stats.empty.message' : 'stats.empty.filteredMessage')}
+          />
+        ) : (
+          <View className="gap-3">
+            <TotalsCard
+              period={period}
+              filter={filter}
+              stats={stats}
+              onSelectMonth={(month) => selectPeriod({type: 'month', month})}
             />
+            <PerformerDonut ranking={stats.ranking} />
           </View>
-        }
-      />
+        )}
+      </RankingList>
     </Screen>
   );
 };

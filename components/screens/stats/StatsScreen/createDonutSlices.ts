@@ -3,7 +3,7 @@ import {sumBy} from '@/utils/sumBy';
 
 const MAX_SLICE_COUNT = 6;
 
-export type DonutSlice = Pick<RankingEntry, 'name' | 'color' | 'photoCount'>;
+type DonutSlice = Pick<RankingEntry, 'name' | 'color' | 'photoCount'>;
 
 /** Returns one slice for each performer or, beyond six performers, the top five and `others` for the rest. */
 export function createDonutSlices(ranking: DonutSlice[], others: Omit<DonutSlice, 'photoCount'>): DonutSlice[] {

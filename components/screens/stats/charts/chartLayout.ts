@@ -16,7 +16,7 @@ export interface ChartScale {
   maxCount: number;
 }
 
-export interface ValueLabel {
+interface ValueLabel {
   key: string;
   text: string;
   centerX: number;

@@ -2,41 +2,38 @@ import {useState, type FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {Chip} from '@/components/blocks/Chip/Chip';
-import {ColorDot} from '@/components/blocks/ColorDot/ColorDot';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {useRecentPerformers} from '@/hooks/useRecentPerformers';
-import {joinDetails} from '@/utils/text/joinDetails';
-import {hasNamesake, selectChipPerformers} from '../performerChips';
+import {findNamesakes, selectChipPerformers} from '../performerChips';
+import {PerformerChip} from './PerformerChip';
 import {PerformerSheet} from './PerformerSheet';
 
 interface PerformerPickerProps {
   selectedId: string;
+  storedId?: string;
   onSelect: (performerId: string) => void;
   onAdd?: () => void;
 }
 
-export const PerformerPicker: FC<PerformerPickerProps> = ({selectedId, onSelect, onAdd}) => {
+export const PerformerPicker: FC<PerformerPickerProps> = ({selectedId, storedId, onSelect, onAdd}) => {
   const {t} = useTranslation();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const performers = useRecentPerformers().filter((performer) => !performer.archived || performer.id === selectedId);
+  const performers = useRecentPerformers().filter((performer) => !performer.archived || performer.id === storedId);
+  const namesakes = findNamesakes(performers);
 
   return (
     <View className="flex-row flex-wrap items-center gap-x-2 gap-y-0.5">
-      {selectChipPerformers(performers, selectedId).map((performer) => {
-        const group = hasNamesake(performer, performers) ? performer.group : null;
-        return (
-          <Chip
-            key={performer.id}
-            label={performer.name}
-            detail={group}
-            accessibilityLabel={joinDetails([performer.name, group])}
-            leading={<ColorDot color={performer.color} size={12} />}
-            isSelected={performer.id === selectedId}
-            className="max-w-[48%]"
-            onPress={() => onSelect(performer.id)}
-          />
-        );
-      })}
+      {selectChipPerformers(performers, selectedId).map((performer) => (
+        <PerformerChip
+          key={performer.id}
+          id={performer.id}
+          name={performer.name}
+          group={namesakes.includes(performer) ? performer.group : null}
+          color={performer.color}
+          isSelected={performer.id === selectedId}
+          onSelect={onSelect}
+        />
+      ))}
       <View className="flex-row items-center gap-2">
         <Chip
           role="button"

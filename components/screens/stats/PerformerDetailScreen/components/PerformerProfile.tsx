@@ -1,6 +1,7 @@
 import type {FC} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
+import {countGraphemes} from 'unicode-segmenter/grapheme';
 import {Chip} from '@/components/blocks/Chip/Chip';
 import {Icon} from '@/components/blocks/Icon/Icon';
 import {InstantPrint} from '@/components/blocks/InstantPrint/InstantPrint';
@@ -29,7 +30,10 @@ export const PerformerProfile: FC<PerformerProfileProps> = ({performer, firstDat
       <View className="flex-row items-center gap-5 self-stretch pb-1 pl-2 pt-2">
         <InstantPrint width={72} color={performer.color} style={{transform: [{rotate: '-5deg'}]}} />
         <View className="flex-1">
-          <Text variant={performer.name.length > MAX_TITLE_SIZE_NAME_LENGTH ? 'heading' : 'title'} role="heading">
+          <Text
+            variant={countGraphemes(performer.name) > MAX_TITLE_SIZE_NAME_LENGTH ? 'heading' : 'title'}
+            role="heading"
+          >
             {performer.name}
           </Text>
           {details !== '' && <Text className="text-textMuted">{details}</Text>}

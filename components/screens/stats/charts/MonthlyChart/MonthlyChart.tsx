@@ -43,7 +43,7 @@ export const MonthlyChart: FC<MonthlyChartProps> = ({buckets, hasYearLabels, ren
         data={splitIntoPages(buckets)}
         keyExtractor={(_, pageIndex) => String(pageIndex)}
         initialNumToRender={1}
-        windowSize={3}
+        windowSize={2}
         scrollEnabled={isScrollable}
         showsHorizontalScrollIndicator={false}
         renderItem={({item: pageBuckets}) => (

@@ -18,12 +18,12 @@ const RADIUS = 56;
 const INNER_RADIUS = 37;
 const SLICE_GAP = 2;
 
-interface ShareDonutProps {
+interface PerformerDonutProps {
   ranking: RankingEntry[];
 }
 
 /** The top of the ranking card: a donut of the performers' shares, with its legend in slice order. */
-export const ShareDonut: FC<ShareDonutProps> = ({ranking}) => {
+export const PerformerDonut: FC<PerformerDonutProps> = ({ranking}) => {
   const {t} = useTranslation();
   const palette = usePalette();
   const slices = createDonutSlices(ranking, {name: t('stats.others'), color: OTHERS_COLOR}).map((slice) => ({
