@@ -59,7 +59,8 @@ export const errorResponseSchema = z.object({
 
 export type EmailLocale = z.infer<typeof emailLocaleSchema>;
 export type UploadRequest = z.infer<typeof uploadRequestSchema>;
-export type SessionResponse = z.infer<typeof sessionSchema>;
-export type UploadResponse = z.infer<typeof backupVersionSchema>;
+export type Session = z.infer<typeof sessionSchema>;
+export type BackupVersion = z.infer<typeof backupVersionSchema>;
+export type RemoteBackup = z.infer<typeof remoteBackupSchema>;
 export type ErrorResponse = z.infer<typeof errorResponseSchema>;
 export type ErrorCode = ErrorResponse['code'];

@@ -59,4 +59,3 @@ export type Performer = z.infer<typeof performerSchema>;
 export type Category = z.infer<typeof categorySchema>;
 export type PhotoRecord = z.infer<typeof photoRecordSchema>;
 export type Tombstone = z.infer<typeof tombstoneSchema>;
-export type AppSettings = z.infer<typeof appSettingsSchema>;

@@ -19,7 +19,7 @@ export interface Overlays {
   showDialog: (request: DialogRequest) => void;
 }
 
-export interface DevSwitch {
+interface DevSwitch {
   label: string;
   onChange: (isOn: boolean) => void;
 }

@@ -13,7 +13,7 @@ export function useDuplicateConfirmation(): (input: PerformerInput, performerId:
   const requestConfirmation = useConfirmation();
 
   return async (input, performerId) => {
-    const duplicates = performerService.findDuplicates(input);
+    const duplicates = performerService.findByNameAndGroup(input);
     const isUnchanged = duplicates.some((duplicate) => duplicate.id === performerId);
     if (!duplicates[0] || isUnchanged) {
       return true;

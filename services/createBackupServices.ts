@@ -15,7 +15,7 @@ import {SessionService} from './SessionService/SessionService';
 import type {SettingsService} from './SettingsService/SettingsService';
 import {SnapshotStore} from './SnapshotStore/SnapshotStore';
 
-export interface BackupDependencies {
+interface BackupDependencies {
   database: Database;
   settingsService: SettingsService;
   /** `null` in a build without an API URL. */

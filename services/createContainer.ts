@@ -22,8 +22,8 @@ export async function createContainer(dependencies: Dependencies, i18n: I18n): P
 
   const backupServices = createBackupServices({database, settingsService, backupApi, tokenStore});
   await backupServices.backupLaunchService.runLaunchTasks();
-  // A file that stays is deleted at the next launch, or by the system with the rest of the cache.
-  void imageExporter.deleteCapturedImages();
+  // After a failure, the files are deleted at the next launch, or by the system with the rest of the cache.
+  await Promise.allSettled([imageExporter.deleteCapturedImages()]);
 
   return {
     ...createLogServices(database),

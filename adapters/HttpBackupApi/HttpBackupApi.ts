@@ -1,9 +1,17 @@
 import axios, {type AxiosInstance, type AxiosRequestConfig, type AxiosResponse} from 'axios';
 import * as z from 'zod';
-import {backupVersionSchema, remoteBackupSchema, sessionSchema, type EmailLocale} from '@/contract/api';
+import {
+  backupVersionSchema,
+  remoteBackupSchema,
+  sessionSchema,
+  type EmailLocale,
+  type BackupVersion,
+  type RemoteBackup,
+  type Session,
+} from '@/contract/api';
 import {REQUEST_TIMEOUT_MS} from '@/contract/limits';
 import {SNAPSHOT_FORMAT_VERSION, type Snapshot} from '@/contract/snapshot';
-import type {BackupApi, BackupVersion, RemoteBackup, Session} from '@/types/dependencies/BackupApi';
+import type {BackupApi} from '@/types/dependencies/BackupApi';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 import {assertStatus, getErrorCode, parseResponse} from './parseResponse';
 

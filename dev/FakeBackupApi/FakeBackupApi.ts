@@ -1,4 +1,4 @@
-import {emailSchema, signInCodeSchema} from '@/contract/api';
+import {emailSchema, signInCodeSchema, type BackupVersion, type RemoteBackup, type Session} from '@/contract/api';
 import {
   MAX_ATTEMPTS_PER_CODE,
   RESEND_COOLDOWN_SECONDS,
@@ -6,7 +6,7 @@ import {
   SIGN_IN_CODE_TTL_MINUTES,
 } from '@/contract/limits';
 import {snapshotSchema, type Snapshot} from '@/contract/snapshot';
-import type {BackupApi, BackupVersion, RemoteBackup, Session} from '@/types/dependencies/BackupApi';
+import type {BackupApi} from '@/types/dependencies/BackupApi';
 import {BackupApiError, type BackupApiErrorReason} from '@/types/dependencies/BackupApiError';
 import uuid from 'react-native-uuid';
 import type * as z from 'zod';
@@ -28,7 +28,7 @@ export interface FakeBackupApiState {
   backupsByEmail: Record<string, RemoteBackup>;
 }
 
-export interface FakeBackupApiSwitches {
+interface FakeBackupApiSwitches {
   offline: boolean;
   slow: boolean;
   /** Affects only the methods that take a token, so that signing in again works. */

@@ -6,7 +6,7 @@ import {startOfDay} from 'date-fns/startOfDay';
 import {subDays} from 'date-fns/subDays';
 import {CATEGORY_NAMES, MEMOS, PERFORMER_PROFILES} from './sampleNames';
 
-export interface SampleOptions {
+interface SampleOptions {
   recordCount: number;
   /** The records lie within this many days before `lastDay`. */
   dayCount: number;

@@ -1,6 +1,6 @@
+import {EMAIL} from '@/test/model/FakeServer';
 import {FIVE_RECORD_ROWS} from '@/test/model/mergeFixtures';
 import {launchPhone, launchSignedInPhone, launchUpToDatePhone} from '@/test/model/TestPhone';
-import {EMAIL} from '@/test/model/TestServer';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 
 jest.useFakeTimers();

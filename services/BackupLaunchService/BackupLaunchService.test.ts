@@ -1,5 +1,5 @@
+import {EMAIL} from '@/test/model/FakeServer';
 import {launchPhone, launchSignedInPhone, launchUpToDatePhone} from '@/test/model/TestPhone';
-import {EMAIL} from '@/test/model/TestServer';
 
 jest.useFakeTimers();
 

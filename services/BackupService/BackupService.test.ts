@@ -1,7 +1,7 @@
 import {buildPerformer, buildRecord, buildSnapshot} from '@/test/helpers/fixtures';
+import {EMAIL} from '@/test/model/FakeServer';
 import {FIVE_RECORD_ROWS} from '@/test/model/mergeFixtures';
 import {launchPhone, launchSignedInPhone, launchUpToDatePhone, type TestPhone} from '@/test/model/TestPhone';
-import {EMAIL} from '@/test/model/TestServer';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 
 jest.useFakeTimers({now: new Date('2026-06-01T00:00:00.000Z')});

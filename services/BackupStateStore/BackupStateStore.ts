@@ -1,6 +1,6 @@
+import type {RemoteBackup} from '@/contract/api';
 import type {Database} from '@/db/Database';
 import {backupState} from '@/db/schema/backupState';
-import type {RemoteBackup} from '@/types/dependencies/BackupApi';
 
 export type BackupState = typeof backupState.$inferSelect;
 

@@ -28,14 +28,11 @@ export class CategoryService {
     return category;
   }
 
-  findCategoryByName(name: string): Category | null {
-    return this.listCategories().find((category) => normalizeName(category.name) === normalizeName(name)) ?? null;
-  }
-
   /** `categoryId` is the category that is being renamed, or `null` for a new one. */
   isNameAvailable(name: string, categoryId: string | null): boolean {
-    const existing = this.findCategoryByName(name);
-    return existing === null || existing.id === categoryId;
+    return this.listCategories().every(
+      (category) => category.id === categoryId || normalizeName(category.name) !== normalizeName(name),
+    );
   }
 
   countRecords(categoryId: string): number {

@@ -41,7 +41,7 @@ test.each(['22%', 'i>3', "O'Hara", '{{count}}'])('stores the group %s as typed',
 test('does not report a namesake in another group as a duplicate', async () => {
   const {performerService} = await createTestServices({performers: [buildPerformer({group: 'Lumière'})]});
 
-  expect(performerService.findDuplicates({name: 'Mika', group: 'Nocturne'})).toEqual([]);
+  expect(performerService.findByNameAndGroup({name: 'Mika', group: 'Nocturne'})).toEqual([]);
 });
 
 test('sorts names by collation instead of code point', async () => {
@@ -106,6 +106,14 @@ describe.each([1024, 1, 0])('movePerformer with sortOrder values %i apart', (sor
     performerService.movePerformer(performerId, targetIndex);
 
     expect(getNames(performerService.listPerformers())).toEqual(expectedNames);
+  });
+
+  test('changes nothing when targetIndex is the current index', async () => {
+    const {performerService} = await createTestServices({performers});
+
+    performerService.movePerformer('a', 0);
+
+    expect(performerService.listPerformers()).toEqual(performers);
   });
 
   test('changes updatedAt of the moved row only', async () => {

@@ -74,7 +74,7 @@ export class PerformerService {
   }
 
   /** Finds the performers whose name and group equal those of `input` after normalization. */
-  findDuplicates(input: Pick<PerformerInput, 'name' | 'group'>): Performer[] {
+  findByNameAndGroup(input: Pick<PerformerInput, 'name' | 'group'>): Performer[] {
     return this.listPerformers().filter(
       (performer) =>
         normalizeName(performer.name) === normalizeName(input.name) &&
@@ -125,7 +125,11 @@ export class PerformerService {
    */
   movePerformer(performerId: string, targetIndex: number): void {
     const moved = this.getPerformer(performerId);
-    const ordered = this.listPerformers().filter((performer) => !performer.archived && performer.id !== performerId);
+    const activePerformers = this.listPerformers().filter((performer) => !performer.archived);
+    if (activePerformers[targetIndex]?.id === performerId) {
+      return;
+    }
+    const ordered = activePerformers.filter((performer) => performer.id !== performerId);
     const sortOrder = getSortOrderBetween(ordered[targetIndex - 1]?.sortOrder, ordered[targetIndex]?.sortOrder);
     const updatedAt = getNextTimestamp(moved.updatedAt);
     if (sortOrder !== null) {

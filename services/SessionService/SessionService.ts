@@ -1,6 +1,7 @@
+import type {Session} from '@/contract/api';
 import type {BackupStateStore} from '@/services/BackupStateStore/BackupStateStore';
 import {getFailureReason} from '@/services/OperationLock/getFailureReason';
-import type {BackupApi, Session} from '@/types/dependencies/BackupApi';
+import type {BackupApi} from '@/types/dependencies/BackupApi';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 import type {TokenStore} from '@/types/dependencies/TokenStore';
 

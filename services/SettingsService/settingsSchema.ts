@@ -40,7 +40,6 @@ export const settingsSchema = z.object({
 
 export type Settings = z.infer<typeof settingsSchema>;
 export type PerformerSort = Settings['performerList']['sort'];
-export type ReminderSettings = Settings['reminders'];
 export type ShareTemplate = Settings['shareTemplate'];
 
 export const DEFAULT_SETTINGS: Settings = {

@@ -6,10 +6,10 @@ import {migrateDatabase} from '@/db/migrateDatabase';
 import type {RestoreMode} from '@/services/RestoreService/types/RestoreMode';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 import {ChangeLog, indexVersions} from './ChangeLog';
+import {EMAIL, type FakeServer} from './FakeServer';
 import {LOCAL_EDITS, type LocalEditName, type SelectItem} from './localEdits';
 import {addMergeChanges, assertBackedUp, assertLatestVersions, assertNoOrphans} from './oracle';
 import {launchPhone, type TestPhone} from './TestPhone';
-import {EMAIL, type TestServer} from './TestServer';
 
 /** A phone with the real services, and the log of the changes that its rows must reflect. */
 export class SimulatedPhone {
@@ -20,7 +20,7 @@ export class SimulatedPhone {
   private connection?: SqlJsDatabase;
 
   constructor(
-    private readonly server: TestServer,
+    private readonly server: FakeServer,
     private readonly accountLogs: Record<string, ChangeLog>,
   ) {}
 

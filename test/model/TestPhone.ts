@@ -1,11 +1,9 @@
 import {RESEND_COOLDOWN_SECONDS} from '@/contract/limits';
 import type {Database} from '@/db/Database';
-import {CategoryService} from '@/services/CategoryService/CategoryService';
 import {createBackupServices} from '@/services/createBackupServices';
+import {createLogServices} from '@/services/createLogServices';
 import type {PerformerInput} from '@/services/PerformerService/performerInputSchema';
-import {PerformerService} from '@/services/PerformerService/PerformerService';
 import type {RecordInput} from '@/services/RecordService/recordInputSchema';
-import {RecordService} from '@/services/RecordService/RecordService';
 import {SettingsService} from '@/services/SettingsService/SettingsService';
 import type {SnapshotRows} from '@/services/SnapshotStore/snapshotRows';
 import {SnapshotStore} from '@/services/SnapshotStore/SnapshotStore';
@@ -13,15 +11,15 @@ import {createTestDatabase} from '@/test/helpers/createTestDatabase';
 import {buildPerformer, buildRecord, buildSnapshot} from '@/test/helpers/fixtures';
 import {MemoryStorage} from '@/test/helpers/MemoryStorage';
 import {MemoryTokenStore} from '@/test/helpers/MemoryTokenStore';
+import {EMAIL, FakeServer} from './FakeServer';
 import {FIVE_RECORD_ROWS} from './mergeFixtures';
-import {EMAIL, TestServer} from './TestServer';
 
 /** Everything that outlives the app's process. */
 interface Installation {
   database: Database;
   storage: MemoryStorage;
   tokenStore: MemoryTokenStore;
-  server: TestServer;
+  server: FakeServer;
   hasApiUrl: boolean;
 }
 
@@ -30,11 +28,9 @@ export type TestPhone = Awaited<ReturnType<typeof launchPhone>>;
 /** Launches the real services on a fresh install. Pass an existing phone to relaunch it. Requires fake timers. */
 export async function launchPhone(installation: Partial<Installation> = {}) {
   const {storage = new MemoryStorage(), tokenStore = new MemoryTokenStore()} = installation;
-  const {database = await createTestDatabase(), server = new TestServer(), hasApiUrl = true} = installation;
+  const {database = await createTestDatabase(), server = new FakeServer(), hasApiUrl = true} = installation;
   const settingsService = new SettingsService(storage);
-  const performerService = new PerformerService(database);
-  const categoryService = new CategoryService(database);
-  const recordService = new RecordService(database, performerService, categoryService);
+  const {performerService, categoryService, recordService} = createLogServices(database);
   const snapshotStore = new SnapshotStore(database);
   const backupApi = hasApiUrl ? server.api : null;
   const backupServices = createBackupServices({database, settingsService, backupApi, tokenStore});
@@ -70,7 +66,7 @@ export async function launchPhone(installation: Partial<Installation> = {}) {
   };
 }
 
-export async function launchSignedInPhone(rows: Partial<SnapshotRows> = {}, server = new TestServer()) {
+export async function launchSignedInPhone(rows: Partial<SnapshotRows> = {}, server = new FakeServer()) {
   const phone = await launchPhone({server});
   phone.insertRows(rows);
   await phone.signIn();

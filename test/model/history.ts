@@ -1,9 +1,9 @@
 import * as fc from 'fast-check';
 import {BackupApiError} from '@/types/dependencies/BackupApiError';
 import {indexVersions} from './ChangeLog';
+import {EMAIL, FakeServer} from './FakeServer';
 import {LOCAL_EDITS, type LocalEditName, type SelectItem} from './localEdits';
 import {SimulatedPhone} from './SimulatedPhone';
-import {EMAIL, TestServer} from './TestServer';
 
 const DAY_MS = 24 * 60 * 60 * 1000;
 const CLOCK_SKEWS_MS = [-40 * DAY_MS, -DAY_MS, -1000, 0, 1000, DAY_MS, 40 * DAY_MS];
@@ -94,7 +94,7 @@ async function assertConvergence(phones: SimulatedPhone[]) {
 /** Checks the invariants after each step, and at the end that all phones converge. Requires fake timers. */
 export async function runHistory({phoneCount, steps}: History) {
   jest.setSystemTime(new Date('2026-06-01T00:00:00.000Z'));
-  const server = new TestServer();
+  const server = new FakeServer();
   const accountLogs = {};
   const phones = Array.from({length: phoneCount}, () => new SimulatedPhone(server, accountLogs));
   try {

@@ -1,23 +1,9 @@
-import type {Timestamp} from '@/contract/fields';
+import type {BackupVersion, EmailLocale, RemoteBackup, Session} from '@/contract/api';
 import type {Snapshot} from '@/contract/snapshot';
-
-export interface Session {
-  token: string;
-  userId: string;
-}
-
-export interface BackupVersion {
-  revision: string;
-  updatedAt: Timestamp;
-}
-
-export interface RemoteBackup extends BackupVersion {
-  snapshot: Snapshot;
-}
 
 /** The backup server. Every method rejects with `BackupApiError` and none retries. */
 export interface BackupApi {
-  requestCode(email: string, locale: 'en' | 'ja'): Promise<void>;
+  requestCode(email: string, locale: EmailLocale): Promise<void>;
   verifyCode(email: string, code: string): Promise<Session>;
   uploadBackup(token: string, baseRevision: string | null, snapshot: Snapshot): Promise<BackupVersion>;
   /** Resolves to a validated backup, or to `null` when the account has none. */

@@ -22,7 +22,7 @@ export const DevPanel: FC<DevPanelProps> = ({environment: {dependencies, switche
   const [isOpen, setIsOpen] = useState(false);
   const [switchValues, setSwitchValues] = useState<Record<string, boolean>>({});
 
-  async function closeAfter(action: Promise<void>): Promise<void> {
+  async function runAction(action: Promise<void>): Promise<void> {
     await action;
     setIsOpen(false);
   }
@@ -56,17 +56,17 @@ export const DevPanel: FC<DevPanelProps> = ({environment: {dependencies, switche
                 <ActionRow
                   icon="albums-outline"
                   title="Load sample data"
-                  onPress={() => closeAfter(loadSnapshot(dependencies, createTypicalSnapshot()).then(onRelaunch))}
+                  onPress={() => runAction(loadSnapshot(dependencies, createTypicalSnapshot()).then(onRelaunch))}
                 />
                 <ActionRow
                   icon="barbell-outline"
                   title="Load extreme data"
-                  onPress={() => closeAfter(loadSnapshot(dependencies, createExtremeSnapshot()).then(onRelaunch))}
+                  onPress={() => runAction(loadSnapshot(dependencies, createExtremeSnapshot()).then(onRelaunch))}
                 />
                 <ActionRow
                   icon="refresh"
                   title="Reset to a fresh install"
-                  onPress={() => closeAfter(resetInstall(dependencies).then(onRelaunch))}
+                  onPress={() => runAction(resetInstall(dependencies).then(onRelaunch))}
                 />
               </RowGroup>
             </Section>
@@ -75,12 +75,12 @@ export const DevPanel: FC<DevPanelProps> = ({environment: {dependencies, switche
                 <ActionRow
                   icon="moon-outline"
                   title="Fire the month-end reminder"
-                  onPress={() => closeAfter(fireReminder(dependencies, 'monthEnd'))}
+                  onPress={() => runAction(fireReminder(dependencies, 'monthEnd'))}
                 />
                 <ActionRow
                   icon="sunny-outline"
                   title="Fire the month-start reminder"
-                  onPress={() => closeAfter(fireReminder(dependencies, 'monthStart'))}
+                  onPress={() => runAction(fireReminder(dependencies, 'monthStart'))}
                 />
               </RowGroup>
             </Section>

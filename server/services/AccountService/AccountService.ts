@@ -1,6 +1,6 @@
 import {hash, randomBytes} from 'node:crypto';
 import {and, eq, gt} from 'drizzle-orm';
-import type {SessionResponse} from '@/contract/api';
+import type {Session} from '@/contract/api';
 import {sessions} from '@/server/db/schema/sessions';
 import {users} from '@/server/db/schema/users';
 import type {ServerDatabase} from '@/server/db/ServerDatabase';
@@ -26,7 +26,7 @@ export class AccountService {
   constructor(private readonly database: ServerDatabase) {}
 
   /** Creates the user too, if `verifiedEmail` has none. */
-  async createSession(verifiedEmail: string): Promise<SessionResponse> {
+  async createSession(verifiedEmail: string): Promise<Session> {
     // The update changes nothing. Unlike DO NOTHING, it returns the existing row.
     const [user] = await this.database
       .insert(users)

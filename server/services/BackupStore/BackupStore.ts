@@ -3,7 +3,7 @@ import {promisify} from 'node:util';
 import {gzip} from 'node:zlib';
 import {eq, sql} from 'drizzle-orm';
 import {DatabaseError} from 'pg';
-import type {UploadRequest, UploadResponse} from '@/contract/api';
+import type {UploadRequest, BackupVersion} from '@/contract/api';
 import {backups} from '@/server/db/schema/backups';
 import type {ServerDatabase} from '@/server/db/ServerDatabase';
 import {ApiError} from '@/server/errors/ApiError';
@@ -28,7 +28,7 @@ export class BackupStore {
   }
 
   /** One statement compares and writes, so exactly one of several concurrent uploads on a revision succeeds. */
-  async saveBackup(userId: string, {baseRevision, snapshot}: UploadRequest): Promise<UploadResponse> {
+  async saveBackup(userId: string, {baseRevision, snapshot}: UploadRequest): Promise<BackupVersion> {
     const revision = randomUUID();
     const updatedAt = new Date();
     const gzippedJson = await compressText(JSON.stringify({snapshot, revision, updatedAt}));

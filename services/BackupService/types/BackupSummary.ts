@@ -7,13 +7,13 @@ export type SignedInStatus =
   | {status: 'running'; operation: BackupOperation}
   | {status: 'failed'; operation: BackupOperation; reason: BackupFailureReason};
 
-export type SignedInSummary = SignedInStatus & {
+type SignedInSummary = SignedInStatus & {
   email: string;
   /** The server's time of the backup that this phone last uploaded or restored. */
   lastBackupAt: Timestamp | null;
 };
 
-export interface SignedOutSummary {
+interface SignedOutSummary {
   status: 'signedOut';
   /** Whether a 401 reply ended the session. */
   isSessionExpired: boolean;
