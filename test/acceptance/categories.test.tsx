@@ -53,3 +53,14 @@ test('asks before closing the sheet with a typed name', async () => {
 
   expect(app.dialogs.openRequest.title).toBe('Discard your changes?');
 });
+
+test('keeps the records of a deleted category', async () => {
+  const app = await openCategories();
+
+  await pressButton('Delete Live');
+  await app.dialogs.pressButton('Delete');
+  await pressButton('Back');
+  await openTab('Log');
+
+  expect(getRowLabels()).toEqual(['Mika · 1 photo']);
+});

@@ -1,5 +1,6 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {sql} from 'drizzle-orm';
+import {notificationAsync} from 'expo-haptics';
 import {buildCategory, buildPerformer, buildRecord} from '../helpers/fixtures';
 import {renderApp} from '../helpers/renderApp';
 import {
@@ -17,16 +18,25 @@ const mika = buildPerformer();
 const rin = buildPerformer({id: 'rin', name: 'Rin', sortOrder: 2});
 const rows = {performers: [mika, rin], categories: [buildCategory()]};
 
-test('shows the first record in the month list and in Stats', async () => {
+async function logFirstRecord() {
   await renderApp();
-
   await pressButton('Add your first performer');
   await fillField('Name', 'Mika');
   await pressButton('Save');
   await logPhotos('3');
+}
+
+test('shows the first record in the month list', async () => {
+  await logFirstRecord();
 
   expect(getRowLabels()).toEqual(['Mika · 3 photos']);
+});
+
+test("counts the first record in the month's total in Stats", async () => {
+  await logFirstRecord();
+
   await openTab('Stats');
+
   expect(screen.getByLabelText('3 photos')).toBeOnTheScreen();
 });
 
@@ -180,4 +190,13 @@ test('runs no query of a hidden tab on Save', async () => {
   const statements = prepareSpy.mock.calls.map(([statement]) => statement);
   expect(statements).toContainEqual(expect.stringContaining('insert into "records"'));
   expect(statements).not.toContainEqual(expect.stringContaining('cross join'));
+});
+
+test('plays a success haptic on Save', async () => {
+  await renderApp({rows});
+  jest.mocked(notificationAsync).mockClear();
+
+  await pressButton('Save');
+
+  expect(notificationAsync).toHaveBeenCalledWith('success');
 });

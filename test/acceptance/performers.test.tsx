@@ -9,6 +9,7 @@ import {
   openTab,
   pressButton,
   selectOption,
+  toggleSwitch,
 } from '../helpers/userActions';
 
 const mika = buildPerformer();
@@ -21,18 +22,28 @@ async function openPerformers(performers = [mika, aya], records = [mikaRecord]) 
   return app;
 }
 
-test('archives a performer with records in place of deleting: hidden from Log and kept in Stats', async () => {
+async function archiveInPlaceOfDeleting() {
   const app = await openPerformers();
   await pressButton('Mika · 3 photos');
   await pressButton('Edit');
-
   await pressButton('Delete performer');
   await app.dialogs.pressButton('Archive');
   await pressButton('Back');
+}
+
+test('hides a performer from the chips after Delete offered Archive', async () => {
+  await archiveInPlaceOfDeleting();
 
   await openTab('Log');
+
   expect(getLabels('radio', /./)).toEqual(['Aya']);
+});
+
+test('keeps a performer in Stats after Delete offered Archive', async () => {
+  await archiveInPlaceOfDeleting();
+
   await openTab('Stats');
+
   expect(getRowLabels()).toEqual(['Rank 1 · Mika · 3 photos · 100.0%']);
 });
 
@@ -114,4 +125,24 @@ test('combines a duplicate from Performer Edit', async () => {
   await pressButton('Back');
 
   expect(getRowLabels()).toEqual(['Mika · 4 photos']);
+});
+
+test('lists archived performers in a section at the end', async () => {
+  await openPerformers([{...mika, archived: true}, aya]);
+
+  expect(screen.getByRole('heading', {name: 'Archived'})).toBeOnTheScreen();
+  expect(getRowLabels()).toEqual(['Aya · 0 photos', 'Mika · 3 photos']);
+});
+
+test('returns an unarchived performer to the chips', async () => {
+  await openPerformers([{...mika, archived: true}, aya]);
+  await pressButton('Mika · 3 photos');
+  await pressButton('Edit');
+
+  await toggleSwitch('Archived');
+  await pressButton('Save');
+  await pressButton('Back');
+  await openTab('Log');
+
+  expect(getLabels('radio', /./)).toEqual(['Mika', 'Aya']);
 });

@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 import {buildPerformer, buildRecord} from '../helpers/fixtures';
 import {renderApp} from '../helpers/renderApp';
-import {fillField, getRowLabels, logPhotos, pressButton} from '../helpers/userActions';
+import {fillField, getRowLabels, logPhotos, pressButton, selectOption} from '../helpers/userActions';
 
 async function openRecordOfArchivedPerformer() {
   const performers = [buildPerformer({archived: true}), buildPerformer({id: 'rin', name: 'Rin'})];
@@ -55,4 +55,23 @@ test('leaves the record unchanged when the edits are discarded', async () => {
   await app.dialogs.pressButton('Discard');
 
   expect(getRowLabels()).toEqual(['Mika · 3 photos']);
+});
+
+test('moves a record to another date and performer', async () => {
+  const app = await openRecordOfArchivedPerformer();
+
+  await selectOption('Rin');
+  await pressButton(/^Date:/);
+  await pressButton('Thursday, December 24, 2026');
+  await pressButton('Save');
+
+  expect(app.readRows().records).toMatchObject([{date: '2026-12-24', performerId: 'rin', count: 3}]);
+});
+
+test('keeps offering the archived performer after another is selected', async () => {
+  await openRecordOfArchivedPerformer();
+
+  await selectOption('Rin');
+
+  expect(screen.getByRole('radio', {name: 'Mika'})).not.toBeChecked();
 });

@@ -19,18 +19,28 @@ async function launchFromNotification(notificationId: string) {
   await renderApp({rows, scheduler, now: new Date(2027, 0, 1, 10, 0)});
 }
 
-test('delivers the month-end reminder at 21:00 on the last day and opens that month on a tap', async () => {
+test.each([
+  ['20:59', []],
+  ['21:00', ['It’s the last day of December']],
+])('at %s on the last day, has delivered %j', async (time, expectedTitles) => {
   const {scheduler} = await enableMonthEndReminder();
-  await resumeApp(new Date(2026, 11, 31, 20, 59));
-  const dueBefore = scheduler.getDueNotifications();
 
-  await advanceTime(60_000);
+  jest.setSystemTime(new Date(`2026-12-31T${time}`));
+
+  expect(scheduler.getDueNotifications().map((notification) => notification.title)).toEqual(expectedTitles);
+});
+
+test('opens the current month in Stats on a tap of the month-end reminder', async () => {
+  const {scheduler} = await enableMonthEndReminder();
+  await openTab('Stats');
+  await pressButton('Previous month');
+  await openTab('Log');
+  jest.setSystemTime(new Date('2026-12-31T21:00'));
   const [notification] = scheduler.getDueNotifications();
+
   await act(async () => scheduler.tapNotification(notification.id));
   await advanceTime();
 
-  expect(dueBefore).toEqual([]);
-  expect(notification.title).toBe('It’s the last day of December');
   expect(getRowLabels()).toEqual(['Rank 1 · Mika · 3 photos · 100.0%']);
 });
 
@@ -109,4 +119,14 @@ test('cancels the reminders on Delete all data', async () => {
   await dialogs.pressButton('Delete');
 
   expect(scheduler.scheduledNotifications).toEqual([]);
+});
+
+test('requests the exact-alarm permission from its row', async () => {
+  const {scheduler} = await enableMonthEndReminder(
+    Object.assign(new FakeScheduler(), {exactAlarmPermission: 'denied'}),
+  );
+
+  await pressButton(/^Remind me on time/);
+
+  expect(scheduler.exactAlarmPermission).toBe('granted');
 });

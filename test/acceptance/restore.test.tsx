@@ -2,7 +2,7 @@ import {screen} from '@testing-library/react-native';
 import {buildPerformer, buildRecord, buildSnapshot} from '../helpers/fixtures';
 import {renderApp} from '../helpers/renderApp';
 import {TestAccount} from '../helpers/TestAccount';
-import {getRowLabels, openTab, pressButton, selectOption} from '../helpers/userActions';
+import {advanceTime, getRowLabels, openTab, pressButton, selectOption} from '../helpers/userActions';
 
 /** The backup and the phone each hold one record that the other lacks. */
 async function startAction(buttonLabel: string, localPerformer = buildPerformer()) {
@@ -84,4 +84,20 @@ test.each([
   await openTab('Performers');
 
   expect(getRowLabels()).toEqual(expectedLabels);
+});
+
+test('counts a record saved after the download among the changes that Replace discards', async () => {
+  const app = await startAction('Restore');
+  await pressButton('Cancel');
+  app.backupApi.switches.slow = true;
+  await pressButton('Restore');
+  await openTab('Log');
+  await advanceTime(5000);
+  await pressButton('Save');
+
+  await openTab('Settings');
+  await selectOption(/^Replace/);
+  await pressButton('Replace');
+
+  expect(app.dialogs.openRequest.message).toMatch(/^2 changes on this phone/);
 });

@@ -1,46 +1,14 @@
-import {screen, within} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {PixelRatio, StyleSheet} from 'react-native';
-import {buildCategory, buildPerformer, buildRecord} from '../helpers/fixtures';
-import {renderApp} from '../helpers/renderApp';
-import {fillField, openTab, pressButton, selectOption, toggleSwitch} from '../helpers/userActions';
-
-const COUNTS = {Mika: 18, Rin: 11, Yui: 7, Sora: 4};
-const rows = {
-  categories: [buildCategory()],
-  performers: Object.keys(COUNTS).map((name) => buildPerformer({id: name, name})),
-  records: Object.entries(COUNTS).map(([name, count]) =>
-    buildRecord({id: `record-${name}`, date: '2026-12-05', performerId: name, count, categoryId: 'live'}),
-  ),
-};
-
-async function openBuilder() {
-  const app = await renderApp({rows});
-  await openTab('Stats');
-  await pressButton('Share');
-  return app;
-}
-
-async function selectTopThreeWithoutCounts() {
-  await selectOption('Ranking');
-  await pressButton(/^Options/);
-  await selectOption('Top 3');
-  await toggleSwitch('Show counts');
-  await pressButton('Done');
-}
-
-function getTexts(element) {
-  return within(element)
-    .getAllByText(/\w/, {includeHiddenElements: true})
-    .map((text) => String(text.props.children));
-}
-
-function getPreviewTexts() {
-  return getTexts(screen.getByLabelText(/^Preview/));
-}
-
-function getCaptureView() {
-  return screen.getByTestId('capture-view', {includeHiddenElements: true});
-}
+import {
+  getCaptureView,
+  getPreviewTexts,
+  getTexts,
+  openBuilder,
+  renderAppWithRanking,
+  selectTopThreeWithoutCounts,
+} from '../helpers/shareBuilder';
+import {fillField, openTab, pressButton, selectOption} from '../helpers/userActions';
 
 test('previews and captures the top three without numbers when counts are hidden', async () => {
   await openBuilder();
@@ -70,17 +38,8 @@ test('opens the share sheet with the captured image on Create', async () => {
   expect(imageExporter.shareImage).toHaveBeenCalledWith('file:///cache/image.png');
 });
 
-test('removes the totals from the summary when counts are hidden', async () => {
-  await openBuilder();
-
-  await selectTopThreeWithoutCounts();
-  await selectOption('Month summary');
-
-  expect(getPreviewTexts().join(' ')).not.toMatch(/40|\d photos|event day|performers/);
-});
-
 test('disables Create and shows a hint for a month without records', async () => {
-  await renderApp({rows});
+  await renderAppWithRanking();
   await openTab('Stats');
   await pressButton('Previous month');
 
@@ -88,24 +47,6 @@ test('disables Create and shows a hint for a month without records', async () =>
 
   expect(screen.getByRole('button', {name: 'Create'})).toBeDisabled();
   expect(screen.getByText('Log at least one photo in this period to create an image.')).toBeOnTheScreen();
-});
-
-test('names the category filter on the image', async () => {
-  await renderApp({rows});
-  await openTab('Stats');
-  await selectOption('Live');
-
-  await pressButton('Share');
-
-  expect(getPreviewTexts()).toContain('December 2026 · Live');
-});
-
-test("opens a day's recap from its header in Log", async () => {
-  await renderApp({rows});
-
-  await pressButton('Share Sat, Dec 5');
-
-  expect(getPreviewTexts()).toContain('Saturday, December 5, 2026 · 40 photos');
 });
 
 test.each([
@@ -141,4 +82,31 @@ test('shows an error when the capture fails', async () => {
   await pressButton('Create');
 
   expect(screen.getByRole('alert')).toHaveTextContent('Couldn’t create the image. Please try again.');
+});
+
+test('confirms a save to Photos', async () => {
+  await openBuilder();
+
+  await pressButton('Save to Photos');
+
+  expect(screen.getByText('Saved to Photos')).toBeOnTheScreen();
+});
+
+test('marks Create as busy while the image is rendering', async () => {
+  const {imageExporter} = await openBuilder();
+  imageExporter.captureImage.mockReturnValue(new Promise(() => {}));
+
+  await pressButton('Create');
+
+  expect(screen.getByRole('button', {name: 'Create'})).toBeBusy();
+});
+
+test('remembers the options after a restart', async () => {
+  const app = await openBuilder();
+  await selectTopThreeWithoutCounts();
+
+  await app.restartApp();
+  await pressButton('Share Sat, Dec 5');
+
+  expect(screen.getByRole('button', {name: 'Options · Rose · Top 3 · Counts hidden'})).toBeOnTheScreen();
 });

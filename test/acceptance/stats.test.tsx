@@ -121,3 +121,14 @@ test("lists all of a performer's records after the filter chip is removed", asyn
 
   expect(getRowLabels()).toEqual(['Sat, Dec 5 · 2 photos · Event', 'Wed, Dec 2 · 3 photos · Live']);
 });
+
+test('draws valid chart paths for a single record', async () => {
+  await renderApp({rows: {performers: [buildPerformer()], records: [buildRecord({date: '2026-12-01'})]}});
+
+  await openTab('Stats');
+  await selectOption('All time');
+  await pressButton(/Mika/);
+
+  const paths = screen.container.queryAll(({props}) => typeof props.d === 'string').map(({props}) => props.d);
+  expect(paths.join(' ')).toMatch(/^[MLAZ\d\s.,-]+$/);
+});

@@ -3,6 +3,7 @@ import '@shopify/flash-list/jestSetup';
 
 jest.mock('@/utils/theme/global.css', () => ({}));
 jest.mock('@gorhom/bottom-sheet', () => jest.requireActual('./bottomSheetMock'));
+jest.mock('expo-haptics');
 jest.mock('react-native-keyboard-controller', () => jest.requireActual('react-native-keyboard-controller/jest'));
 jest.mock(
   'react-native-safe-area-context',

@@ -1,5 +1,6 @@
+import type {Session} from '@/contract/api';
 import {FakeBackupApi} from '@/dev/FakeBackupApi/FakeBackupApi';
-import type {BackupApi, Session} from '@/types/dependencies/BackupApi';
+import type {BackupApi} from '@/types/dependencies/BackupApi';
 import {setUpTestServer} from './setUpTestServer';
 
 interface BackupApiFixture {
