@@ -34,6 +34,7 @@ test('backup card', async ({app, app: {t}, page, takeScreenshot}) => {
   await app.openTab('settings');
   await app.pressButton(t('backup.restore.action'));
   await signIn(app, 'new-fan@example.com');
+  await app.getButton(t('common.close')).waitFor();
   await takeScreenshot('restore-no-backup');
   await app.pressButton(t('common.close'));
   await takeScreenshot('backup-never');
@@ -75,6 +76,7 @@ test('restore with differences', async ({app, app: {t}, takeScreenshot}) => {
   await app.getButton(t('backup.conflict.action')).waitFor();
   await takeScreenshot('restore-conflict');
   await app.pressButton(t('common.cancel'));
+  await app.getButton(t('common.cancel')).waitFor({state: 'detached'});
   await app.pressButton(t('backup.restore.action'));
   await takeScreenshot('restore-preview');
   await app.pressButton(t('backup.differences.open', {count: 7}));

@@ -12,7 +12,10 @@ import type {ToastAction} from '@/utils/toast';
 // A toast is dark in both color schemes, so its content takes the dark palette.
 const ToastCard: FC<ToastConfigParams<{action?: ToastAction}>> = ({type, text1, isVisible, hide, props: {action}}) => (
   <View aria-hidden={!isVisible} className="w-full px-4" style={{pointerEvents: isVisible ? 'auto' : 'none'}}>
-    <View className="min-h-12 flex-row items-center gap-2 rounded-button bg-toast px-4">
+    <View
+      className="min-h-12 flex-row items-center gap-2 rounded-button bg-toast px-4"
+      style={{boxShadow: '0 4px 20px #00000059'}}
+    >
       <Ionicons
         aria-hidden
         name={type === 'error' ? 'alert-circle' : 'checkmark-circle'}

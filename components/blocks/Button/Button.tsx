@@ -7,12 +7,13 @@ import {mergeClasses} from '@/utils/theme/mergeClasses';
 import type {ColorName} from '@/utils/theme/tokens';
 
 const VARIANTS = {
-  primary: {className: 'bg-primary', contentColor: 'onPrimary'},
-  secondary: {className: 'bg-field', contentColor: 'text'},
-  destructive: {className: 'rounded-card bg-card', contentColor: 'error'},
-  pill: {className: 'min-h-11 gap-1.5 rounded-full bg-primaryMuted px-4', contentColor: 'primary'},
-  text: {className: 'min-h-11 min-w-11 px-0', contentColor: 'primary'},
-} satisfies Record<string, {className: string; contentColor: ColorName}>;
+  primary: {className: 'bg-primary', contentColor: 'onPrimary', maxFontScale: 2},
+  secondary: {className: 'bg-field', contentColor: 'text', maxFontScale: 2},
+  destructive: {className: 'rounded-card bg-card', contentColor: 'error', maxFontScale: 2},
+  // These two share a header row with a title.
+  pill: {className: 'min-h-11 gap-1 rounded-full bg-primaryMuted px-3.5', contentColor: 'primary', maxFontScale: 1.25},
+  text: {className: 'min-h-11 min-w-11 px-0', contentColor: 'primary', maxFontScale: 1.5},
+} satisfies Record<string, {className: string; contentColor: ColorName; maxFontScale: number}>;
 
 interface ButtonProps {
   label: string;
@@ -36,7 +37,7 @@ export const Button: FC<ButtonProps> = ({
   className,
 }) => {
   const palette = usePalette();
-  const {className: variantClassName, contentColor} = VARIANTS[variant];
+  const {className: variantClassName, contentColor, maxFontScale} = VARIANTS[variant];
 
   return (
     <Pressable
@@ -54,7 +55,12 @@ export const Button: FC<ButtonProps> = ({
     >
       {isBusy && <ActivityIndicator color={palette[contentColor]} aria-hidden />}
       {icon && !isBusy && <Icon name={icon} color={contentColor} />}
-      <Text variant="label" className="shrink text-center" style={{color: palette[contentColor]}}>
+      <Text
+        variant="label"
+        maxFontSizeMultiplier={maxFontScale}
+        className="shrink text-center"
+        style={{color: palette[contentColor]}}
+      >
         {label}
       </Text>
     </Pressable>

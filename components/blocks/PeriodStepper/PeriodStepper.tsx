@@ -20,7 +20,7 @@ export const PeriodStepper: FC<PeriodStepperProps> = ({label, unit, hasNext, onS
   return (
     <View className="flex-row items-center">
       <IconButton icon="chevron-back" label={t(`common.previous.${unit}`)} onPress={() => onStep(-1)} />
-      <Text variant="label" className="flex-1 text-center">
+      <Text variant="label" maxFontSizeMultiplier={1.5} className="flex-1 text-center">
         {label}
       </Text>
       <IconButton

@@ -5,7 +5,8 @@ import type {ColorName} from '@/utils/theme/tokens';
 import {useTimestampFormatter} from '../useTimestampFormatter';
 
 interface BackupStatusContent {
-  icon: IconName;
+  /** `null` shows a spinner. */
+  icon: IconName | null;
   iconColor: ColorName;
   title: string;
   details: string[];
@@ -45,7 +46,7 @@ export function useBackupStatusContent(summary: BackupSummary): BackupStatusCont
     case 'changesNotBackedUp':
       return {icon: 'cloud-upload', iconColor: 'primary', title: t(`backup.status.${summary.status}`), details};
     case 'running':
-      return {icon: 'sync', iconColor: 'primary', title: t(`backup.status.running.${summary.operation}`), details};
+      return {icon: null, iconColor: 'primary', title: t(`backup.status.running.${summary.operation}`), details};
     case 'failed':
       return {
         icon: 'cloud-offline',

@@ -11,7 +11,10 @@ export function useSaveRecord(onSaved: () => void): (input: RecordInput) => void
   const {t} = useTranslation();
   const {recordService, performerService} = useContainer();
   const [{lastPerformerId}, updateSettings] = useSettings('app');
-  const deleteRecord = useLocalMutation((recordId: string) => recordService.deleteRecord(recordId));
+  const deleteRecord = useLocalMutation(
+    (recordId: string) => recordService.deleteRecord(recordId),
+    () => showSuccessToast(t('records.deleted')),
+  );
 
   return useLocalMutation(
     (input: RecordInput) => recordService.createRecord(input),

@@ -35,7 +35,12 @@ function isOverlapping(left: ValueLabel, right: ValueLabel): boolean {
   );
 }
 
-/** Positions a label on each non-empty bucket. Of two labels that overlap, the one with the larger count stays. */
+function isOverMark(label: ValueLabel, mark: ValueLabel): boolean {
+  const halfWidth = (label.text.length * LABEL_CHARACTER_WIDTH) / 2;
+  return mark.height > label.height && Math.abs(mark.centerX - label.centerX) <= halfWidth + 1;
+}
+
+/** Positions a label on each non-empty bucket, unless it would overlap the mark or the label of a larger count. */
 export function layOutValueLabels(buckets: Bucket[], {columnWidth, maxCount}: ChartScale): ValueLabel[] {
   const plotWidth = buckets.length * columnWidth;
   const candidates = buckets.map(({key, photoCount}, index) => {
@@ -46,7 +51,8 @@ export function layOutValueLabels(buckets: Bucket[], {columnWidth, maxCount}: Ch
   });
   const labels: ValueLabel[] = [];
   for (const candidate of candidates.sort((left, right) => right.height - left.height)) {
-    if (candidate.height > 0 && !labels.some((label) => isOverlapping(label, candidate))) {
+    const isObstructed = candidates.some((other) => isOverMark(candidate, other));
+    if (candidate.height > 0 && !isObstructed && !labels.some((label) => isOverlapping(label, candidate))) {
       labels.push(candidate);
     }
   }

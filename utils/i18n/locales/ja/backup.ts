@@ -6,26 +6,26 @@ export const backup: Translated<typeof en.backup> = {
   backUpNow: 'バックアップ',
   done: 'バックアップしました',
   lastBackup: '前回 {{time}}',
-  signedOutHint: 'メールでサインインすると、機種変更のときも記録を引き継げます。',
+  signedOutHint: 'サインインすると、機種変更後も記録を引き継げます。',
   unavailableHint: 'このバージョンではバックアップできません。記録はこの端末に保存されます。',
   status: {
     unavailable: 'バックアップは利用できません',
     signedOut: 'サインインしていません',
-    neverBackedUp: 'まだバックアップしていません',
+    neverBackedUp: 'バックアップ未作成',
     upToDate: 'すべてバックアップ済み',
     changesNotBackedUp: '未バックアップの変更あり',
     running: {
       backup: 'バックアップ中…',
-      restore: 'バックアップを読み込み中…',
+      restore: '読み込み中…',
     },
     failed: {
-      backup: 'バックアップに失敗しました',
-      restore: '復元に失敗しました',
+      backup: 'バックアップに失敗',
+      restore: '復元に失敗',
     },
   },
   restore: {
     action: '復元',
-    title: 'バックアップから復元',
+    title: 'データを復元',
     merge: {
       title: 'この端末のデータと統合',
       action: '統合する',

@@ -12,7 +12,7 @@ export const signIn: Translated<typeof en.signIn> = {
     privacy: 'メールアドレスはバックアップへのサインインにのみ使用します。',
   },
   code: {
-    title: 'メールをご確認ください',
+    title: 'コードを入力',
     message: '{{email}} にコードを送信しました。有効期限は{{minutes}}分です。',
     label: '6桁のコード',
     resend: 'コードを再送信',

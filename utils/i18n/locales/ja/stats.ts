@@ -21,7 +21,7 @@ export const stats: Translated<typeof en.stats> = {
   donutSummary: '枚数の割合。{{values}}',
   scrollHint: 'スワイプで過去の月へ',
   empty: {
-    title: 'この期間の記録はありません',
+    title: 'この期間は記録なし',
     message: '記録すると、合計・グラフ・ランキングがここに表示されます。',
     filteredMessage: '別のカテゴリや期間を選んでみてください。',
   },

@@ -34,7 +34,7 @@ export const CategoryPicker: FC<CategoryPickerProps> = ({selectedId, onSelect}) 
         >
           {selected?.name ?? t('records.category')}
         </Text>
-        <Icon name="chevron-down" size={14} color="textMuted" />
+        {selected && <Icon name="chevron-down" size={14} color="textMuted" />}
       </Pressable>
       {isSheetOpen && (
         <CategorySheet

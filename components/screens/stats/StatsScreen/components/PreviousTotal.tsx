@@ -21,7 +21,7 @@ export const PreviousTotal: FC<PreviousTotalProps> = ({period, filter}) => {
   const {photoCount} = useLocalQuery(['totals', previous, filter], () => statsService.getTotals(previous, filter));
 
   return (
-    <Text variant="caption">
+    <Text variant="caption" maxFontSizeMultiplier={1.5}>
       {t('stats.previousTotal', {period: formatDate(getPeriodRange(previous).start, previous.type), photoCount})}
     </Text>
   );

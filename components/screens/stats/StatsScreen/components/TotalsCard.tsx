@@ -44,7 +44,9 @@ export const TotalsCard: FC<TotalsCardProps> = ({period, filter, stats, onSelect
           <Text variant="title" className="-mb-0.5">
             {formatNumber(eventDayCount)}
           </Text>
-          <Text variant="caption">{t('stats.eventDayUnit', {count: eventDayCount})}</Text>
+          <Text variant="caption" maxFontSizeMultiplier={1.5}>
+            {t('stats.eventDayUnit', {count: eventDayCount})}
+          </Text>
         </View>
       </View>
       {period.type === 'month' ? (
