@@ -18,7 +18,8 @@ function createFilterCondition(filter: CategoryFilter): SQL | undefined {
 /** Matches the non-deleted records of `period` that pass `filter`. */
 export function createPeriodCondition(period: Period, filter: CategoryFilter): SQL | undefined {
   const {start, end} = getPeriodRange(period);
-  return and(isNull(records.deletedAt), between(records.date, start, end), createFilterCondition(filter));
+  const dateCondition = period.type === 'allTime' ? undefined : between(records.date, start, end);
+  return and(isNull(records.deletedAt), dateCondition, createFilterCondition(filter));
 }
 
 /** Matches the non-deleted records of a performer that pass `filter`. */

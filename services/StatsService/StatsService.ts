@@ -1,4 +1,4 @@
-import {and, count, eq, sql, type SQL} from 'drizzle-orm';
+import {and, count, eq, isNotNull, max, sql, sum, type SQL} from 'drizzle-orm';
 import type {LocalDate} from '@/contract/fields';
 import type {Database} from '@/db/Database';
 import {createPerformerCondition, createPeriodCondition} from '@/db/recordConditions';
@@ -98,21 +98,29 @@ export class StatsService {
       .all();
   }
 
-  // CROSS JOIN makes performers the outer loop, so SQLite reads each performer's records from the index without a sort.
+  // A subquery for each performer reads the index without a sort, and finds the latest date with one seek.
   private selectPerformerTotals(condition: SQL | undefined): PerformerTotal[] {
+    const performerCondition = and(eq(records.performerId, performers.id), condition);
+    const photoCount = this.database
+      .select({value: sum(records.count)})
+      .from(records)
+      .where(performerCondition);
+    const lastDate = this.database
+      .select({value: max(records.date)})
+      .from(records)
+      .where(performerCondition);
     return this.database
       .select({
         performerId: performers.id,
         name: performers.name,
         group: performers.group,
         color: performers.color,
-        photoCount: sql<number>`sum(${records.count})`,
-        lastDate: sql<LocalDate>`max(${records.date})`,
+        photoCount: sql<number>`${photoCount}`,
+        lastDate: sql<LocalDate>`${lastDate}`,
       })
       .from(performers)
-      .crossJoin(records)
-      .where(and(eq(records.performerId, performers.id), condition))
-      .groupBy(performers.id)
+      .where(isNotNull(lastDate))
+      .orderBy(performers.id)
       .all();
   }
 }
