@@ -2,6 +2,7 @@ import {NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {hide as hideSplashScreen} from 'expo-splash-screen';
 import type {FC} from 'react';
+import {TouchBlocker} from '@/components/blocks/TouchBlocker/TouchBlocker';
 import {SheetProvider} from '@/components/providers/SheetProvider/SheetProvider';
 import {SignInScreen} from '@/components/screens/backup/SignInScreen/SignInScreen';
 import {PerformerCreateScreen} from '@/components/screens/performers/PerformerCreateScreen/PerformerCreateScreen';
@@ -22,7 +23,15 @@ export const RootNavigator: FC = () => {
   return (
     <NavigationContainer theme={theme} onReady={hideSplashScreen}>
       <SheetProvider>
-        <Stack.Navigator screenOptions={{headerShown: false}}>
+        <Stack.Navigator
+          screenOptions={{headerShown: false}}
+          layout={({state, children}) => (
+            <>
+              {children}
+              <TouchBlocker key={state.routes.length} />
+            </>
+          )}
+        >
           <Stack.Screen name="Tabs" component={TabNavigator} />
           <Stack.Screen name="RecordEdit" component={RecordEditScreen} />
           <Stack.Screen name="PerformerCreate" component={PerformerCreateScreen} />

@@ -1,4 +1,4 @@
-import type {Page} from '@playwright/test';
+import type {Locator, Page} from '@playwright/test';
 import type {Snapshot} from '@/contract/snapshot';
 import {createSeededDatabase} from '@/test/helpers/createSeededDatabase';
 import {createI18n} from '@/utils/i18n/createI18n';
@@ -36,13 +36,23 @@ export class AppPage {
     return this.page.getByRole('button', {name, exact: true}).first();
   }
 
+  async waitForTouchInput() {
+    await this.page.getByTestId('touch-blocker').first().waitFor({state: 'detached'});
+  }
+
+  async tapElement(locator: Locator) {
+    await locator.waitFor();
+    await this.waitForTouchInput();
+    await locator.tap();
+  }
+
   async pressButton(name: string | RegExp) {
-    await this.getButton(name).tap();
+    await this.tapElement(this.getButton(name));
   }
 
   /** Presses the first row whose label contains `text`. */
   async pressRow(text: string) {
-    await this.page.getByRole('button', {name: text}).first().tap();
+    await this.tapElement(this.page.getByRole('button', {name: text}).first());
   }
 
   async pressDialogButton(name: string) {
@@ -50,11 +60,11 @@ export class AppPage {
   }
 
   async selectOption(name: string) {
-    await this.page.getByRole('radio', {name, exact: true}).tap();
+    await this.tapElement(this.page.getByRole('radio', {name, exact: true}));
   }
 
   async toggleSwitch(name: string) {
-    await this.page.getByRole('switch', {name, exact: true}).tap();
+    await this.tapElement(this.page.getByRole('switch', {name, exact: true}));
   }
 
   async fillField(name: string, text: string) {
@@ -62,7 +72,7 @@ export class AppPage {
   }
 
   async openTab(tab: 'records' | 'performers' | 'stats' | 'settings') {
-    await this.page.getByRole('tab', {name: this.t(`${tab}.title`)}).tap();
+    await this.tapElement(this.page.getByRole('tab', {name: this.t(`${tab}.title`)}));
   }
 
   async addFirstPerformer(name: string) {

@@ -1,7 +1,8 @@
 import {expect} from '@playwright/test';
 import {createExtremeSnapshot} from '@/dev/sampleData/sampleSnapshots';
+import {getToday} from '@/utils/date/localDate';
 import {applyFontScale} from '../browser/applyFontScale';
-import {buildPerformer, buildSnapshot} from '../helpers/fixtures';
+import {buildPerformer, buildRecord, buildSnapshot} from '../helpers/fixtures';
 import {test} from './e2eTest';
 
 test('keeps the first record in the list and in Stats after a reload', async ({app, page}) => {
@@ -66,4 +67,23 @@ test('reorders performers by dragging a handle', async ({app, page}) => {
   await page.mouse.up();
 
   await expect(page.getByRole('button', {name: '0 photos'})).toContainText(['Rin', 'Noa', 'Mika']);
+});
+
+test("does not pass the second tap of a double tap in Record Edit to Log's Save", async ({app, page}) => {
+  await app.launchApp(buildSnapshot({performers: [buildPerformer()], records: [buildRecord({date: getToday()})]}));
+  const logSaveBox = await app.getButton('Save').boundingBox();
+  await app.pressButton('Mika · 1 photo');
+
+  await app.fillField('Number of photos', '2');
+  await app.waitForTouchInput();
+  // The paused clock keeps both taps within one double tap, however slow the machine is.
+  await page.clock.pauseAt(Date.now() + 5000);
+
+  await app.pressButton('Save');
+  await page.getByRole('tablist').waitFor();
+  await page.touchscreen.tap(logSaveBox.x + 20, logSaveBox.y + 20);
+  await page.clock.resume();
+
+  await app.reloadApp();
+  await expect(page.getByText('2 photos · 1 event day')).toBeVisible();
 });

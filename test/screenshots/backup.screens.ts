@@ -76,7 +76,6 @@ test('restore with differences', async ({app, app: {t}, takeScreenshot}) => {
   await app.getButton(t('backup.conflict.action')).waitFor();
   await takeScreenshot('restore-conflict');
   await app.pressButton(t('common.cancel'));
-  await app.getButton(t('common.cancel')).waitFor({state: 'detached'});
   await app.pressButton(t('backup.restore.action'));
   await takeScreenshot('restore-preview');
   await app.pressButton(t('backup.differences.open', {count: 7}));

@@ -16,7 +16,6 @@ test('log', async ({app, app: {t}, takeScreenshot}) => {
   await app.pressRow(t('categories.none'));
   await takeScreenshot('log-category-sheet');
   await app.selectOption('Live');
-  await app.getButton(t('common.cancel')).waitFor({state: 'detached'});
   await app.pressButton(t('records.increase'));
   await takeScreenshot('log');
   await app.pressButton(t('common.save'));

@@ -1,6 +1,7 @@
 import {BottomSheetModalProvider} from '@gorhom/bottom-sheet';
 import {createContext, useCallback, useState, type FC, type PropsWithChildren} from 'react';
 import {View} from 'react-native';
+import {TouchBlocker} from '@/components/blocks/TouchBlocker/TouchBlocker';
 
 /** Registers an open sheet, and returns the function that unregisters it. */
 export const RegisterSheetContext = createContext<(() => () => void) | null>(null);
@@ -18,6 +19,7 @@ export const SheetProvider: FC<PropsWithChildren> = ({children}) => {
       <BottomSheetModalProvider>
         <View className="flex-1" collapsable={false} aria-hidden={openSheetCount > 0}>
           {children}
+          <TouchBlocker key={openSheetCount} />
         </View>
       </BottomSheetModalProvider>
     </RegisterSheetContext>
