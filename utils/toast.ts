@@ -9,9 +9,14 @@ export interface ToastAction {
 const SHORT_DURATION_MS = 3000;
 const LONG_DURATION_MS = 6000;
 
-export function showSuccessToast(message: string, action?: ToastAction): void {
+interface ToastOptions {
+  action?: ToastAction;
+  position?: 'top' | 'bottom';
+}
+
+export function showSuccessToast(message: string, {action, position}: ToastOptions = {}): void {
   const visibilityTime = action ? LONG_DURATION_MS : SHORT_DURATION_MS;
-  Toast.show({type: 'success', text1: message, props: {action}, visibilityTime});
+  Toast.show({type: 'success', text1: message, props: {action}, position, visibilityTime});
   AccessibilityInfo.announceForAccessibility(message);
 }
 

@@ -4,16 +4,23 @@ import type {Overlays} from '../types';
 
 interface WebScrollViewProps {
   contentOffset?: {y: number};
+  snapToOffsets?: number[];
   onLayout?: (event: {nativeEvent: {target: HTMLElement}}) => void;
 }
 
-// The wheel picker sets its initial value through contentOffset.
-function addContentOffsetSupport(): void {
+function initializeWheel(element: HTMLElement, {contentOffset, snapToOffsets}: WebScrollViewProps): void {
+  const itemHeight = snapToOffsets?.[1] ?? 1;
+  element.scrollTop = contentOffset?.y ?? 0;
+  element.onscrollend = () => (element.scrollTop = Math.round(element.scrollTop / itemHeight) * itemHeight);
+}
+
+// The wheel picker sets its initial value through contentOffset and snaps through snapToOffsets.
+function addWheelPickerSupport(): void {
   const scrollView = ScrollView as unknown as {render: (props: WebScrollViewProps, ref: unknown) => ReactElement};
   const {render} = scrollView;
-  scrollView.render = ({contentOffset, ...props}, ref) =>
+  scrollView.render = (props, ref) =>
     render(
-      contentOffset ? {...props, onLayout: ({nativeEvent}) => (nativeEvent.target.scrollTop = contentOffset.y)} : props,
+      props.snapToOffsets ? {...props, onLayout: (event) => initializeWheel(event.nativeEvent.target, props)} : props,
       ref,
     );
 }
@@ -32,6 +39,6 @@ export function patchReactNativeWeb({showBanner}: Overlays): void {
   Object.assign(Linking, {
     openSettings: async () => showBanner({title: 'System settings', body: 'A phone opens the app’s permissions here.'}),
   });
-  addContentOffsetSupport();
+  addWheelPickerSupport();
   document.addEventListener('scroll', preventScrollingOfClippedViews, {capture: true});
 }

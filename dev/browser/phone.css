@@ -23,3 +23,15 @@ input:focus {
   src: local('Noto Sans CJK JP Bold'), local('HiraginoSans-W7'), local('Yu Gothic Bold');
   unicode-range: U+3000-9FFF, U+FF00-FFEF;
 }
+
+/* A swipe past the end of a chart would navigate back in the browser's history. */
+html,
+body {
+  overscroll-behavior: none;
+}
+
+/* A covered screen keeps its scroll offset on a phone. With display: none, its list would measure zero and reset. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}

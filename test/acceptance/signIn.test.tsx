@@ -31,7 +31,7 @@ test('rejects a malformed email address', async () => {
   await fillField('Email', 'fan@');
   await pressButton('Send code');
 
-  expect(screen.getByRole('alert')).toHaveTextContent('Enter one email address, like you@example.com');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter a valid email address');
 });
 
 test.each([

@@ -9,11 +9,13 @@ import {Text} from '@/components/blocks/Text/Text';
 import {ANIMATION_DURATION_MS, DARK_COLORS, TAB_BAR_HEIGHT} from '@/utils/theme/tokens';
 import type {ToastAction} from '@/utils/toast';
 
+const STACK_HEADER_HEIGHT = 54;
+
 // A toast is dark in both color schemes, so its content takes the dark palette.
 const ToastCard: FC<ToastConfigParams<{action?: ToastAction}>> = ({type, text1, isVisible, hide, props: {action}}) => (
   <View aria-hidden={!isVisible} className="w-full px-4" style={{pointerEvents: isVisible ? 'auto' : 'none'}}>
     <View
-      className="min-h-12 flex-row items-center gap-2 rounded-button bg-toast px-4"
+      className="min-h-12 flex-row items-center gap-2 rounded-button border border-outline bg-toast px-4"
       style={{boxShadow: '0 4px 20px #00000059'}}
     >
       <Ionicons
@@ -23,7 +25,7 @@ const ToastCard: FC<ToastConfigParams<{action?: ToastAction}>> = ({type, text1, 
         color={type === 'error' ? DARK_COLORS.error : DARK_COLORS.success}
       />
       <Text
-        numberOfLines={action ? 1 : undefined}
+        numberOfLines={action ? 2 : undefined}
         maxFontSizeMultiplier={1.5}
         className="flex-1 py-3"
         style={{color: DARK_COLORS.text}}
@@ -72,6 +74,7 @@ export const ToastHost: FC = () => {
         swipeable={false}
         avoidKeyboard={false}
         position="bottom"
+        topOffset={insets.top + STACK_HEADER_HEIGHT}
         bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 8}
         animationConfig={{type: 'timing', duration}}
       />

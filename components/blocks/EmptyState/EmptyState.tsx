@@ -19,7 +19,9 @@ export const EmptyState: FC<EmptyStateProps> = ({icon, title, message, printWidt
       <Text variant="heading" role="heading" className="text-center">
         {title}
       </Text>
-      <Text className="text-center text-textMuted">{message}</Text>
+      <Text maxFontSizeMultiplier={1.5} className="text-center text-textMuted">
+        {message}
+      </Text>
     </View>
     {children && <View className="gap-2 self-stretch pt-2">{children}</View>}
   </View>

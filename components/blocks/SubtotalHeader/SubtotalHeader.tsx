@@ -14,10 +14,12 @@ export const SubtotalHeader: FC<SubtotalHeaderProps> = ({title, photoCount, chil
 
   return (
     <View className="min-h-11 flex-row items-center px-1">
-      <Text variant="overline" role="heading" className="flex-1">
+      <Text variant="overline" role="heading" maxFontSizeMultiplier={1.5} className="flex-1 pr-3">
         {title}
       </Text>
-      <Text variant="overline">{t('common.photoCount', {count: photoCount})}</Text>
+      <Text variant="overline" maxFontSizeMultiplier={1.5}>
+        {t('common.photoCount', {count: photoCount})}
+      </Text>
       {children}
     </View>
   );

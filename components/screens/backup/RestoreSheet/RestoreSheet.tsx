@@ -36,13 +36,14 @@ export const RestoreSheet: FC<RestoreSheetProps> = ({initialPreview, isConflict,
     restoreService.refreshPreview(initialPreview),
   );
   const {keptLocalRecordCount, discardedChangeCount, differences} = preview;
+  const discardMessage = t('backup.restore.replaceDialog.message', {count: discardedChangeCount});
   const keptLines = keptLocalRecordCount > 0 ? [t('backup.restore.keptRecords', {count: keptLocalRecordCount})] : [];
 
   async function confirmRestore(): Promise<void> {
     const discardsChanges = mode === 'replace' && discardedChangeCount > 0;
     const dialog = {
       title: t('backup.restore.replaceDialog.title'),
-      message: t('backup.restore.replaceDialog.message', {count: discardedChangeCount}),
+      message: discardMessage,
       confirmLabel: t('backup.restore.replace.action'),
       isDestructive: true,
     };
@@ -79,6 +80,7 @@ export const RestoreSheet: FC<RestoreSheetProps> = ({initialPreview, isConflict,
           <ModeOption
             title={t('backup.restore.replace.title')}
             lines={describeChanges(preview.replace, 'preview', t)}
+            warning={discardedChangeCount > 0 ? discardMessage : undefined}
             isSelected={mode === 'replace'}
             onSelect={() => setMode('replace')}
           />

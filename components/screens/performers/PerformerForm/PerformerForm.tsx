@@ -1,6 +1,7 @@
-import type {FC, PropsWithChildren} from 'react';
+import {useRef, type ComponentRef, type FC, type PropsWithChildren} from 'react';
 import {Controller, type Control} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
+import type {TextInput} from 'react-native';
 import {Button} from '@/components/blocks/Button/Button';
 import {FormScrollView} from '@/components/blocks/FormScrollView/FormScrollView';
 import {FormTextField} from '@/components/blocks/FormTextField/FormTextField';
@@ -22,6 +23,7 @@ interface PerformerFormProps extends PropsWithChildren {
 /** The screen layout for adding and for editing a performer. `children` follow the shared fields. */
 export const PerformerForm: FC<PerformerFormProps> = ({title, control, autoFocus, onSave, children}) => {
   const {t} = useTranslation();
+  const groupInputRef = useRef<ComponentRef<typeof TextInput>>(null);
 
   return (
     <Screen>
@@ -37,6 +39,9 @@ export const PerformerForm: FC<PerformerFormProps> = ({title, control, autoFocus
             label={t('performers.name')}
             autoFocus={autoFocus}
             autoCapitalize="words"
+            returnKeyType="next"
+            submitBehavior="submit"
+            onSubmitEditing={() => groupInputRef.current?.focus()}
             spellCheck={false}
             getErrorMessage={(error) => getNameErrorMessage(error, MAX_PERFORMER_NAME_LENGTH, t)}
           />
@@ -44,6 +49,7 @@ export const PerformerForm: FC<PerformerFormProps> = ({title, control, autoFocus
         <Section title={t('performers.group')}>
           <FormTextField
             control={control}
+            ref={groupInputRef}
             name="group"
             variant="onScreen"
             label={t('performers.group')}

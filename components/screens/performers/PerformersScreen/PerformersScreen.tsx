@@ -53,6 +53,8 @@ export const PerformersScreen: FC<TabScreenProps<'Performers'>> = ({navigation})
             />
           </View>
           <PerformerList
+            // A new order or search starts at the top.
+            key={`${sort}:${query}`}
             performers={searchPerformers(performers, query)}
             isReorderable={sort === 'manual' && query === ''}
           />

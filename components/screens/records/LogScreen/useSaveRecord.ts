@@ -23,8 +23,7 @@ export function useSaveRecord(onSaved: () => void): (input: RecordInput) => void
       playSuccessHaptic();
       const {name} = performerService.getPerformer(record.performerId);
       showSuccessToast(t('records.saved', {photoCount: record.count, name}), {
-        label: t('records.undo'),
-        onPress: () => deleteRecord(record.id),
+        action: {label: t('records.undo'), onPress: () => deleteRecord(record.id)},
       });
       if (record.performerId !== lastPerformerId) {
         updateSettings({lastPerformerId: record.performerId});

@@ -21,6 +21,7 @@ import {PerformerFigures} from './components/PerformerFigures';
 import {PerformerProfile} from './components/PerformerProfile';
 
 const PAGE_SIZE = 100;
+const NAME_BOTTOM_OFFSET = 64;
 
 export const PerformerDetailScreen: FC<StackScreenProps<'PerformerDetail'>> = ({navigation, route}) => {
   const {t} = useTranslation();
@@ -30,6 +31,7 @@ export const PerformerDetailScreen: FC<StackScreenProps<'PerformerDetail'>> = ({
   const today = useToday();
   const {performerId} = route.params;
   const {filter, filterName} = useCategoryFilter(route.params.filter);
+  const [isNameScrolledOut, setIsNameScrolledOut] = useState(false);
   const [limit, setLimit] = useState(PAGE_SIZE);
   const performer = useLocalQuery(['performer', performerId], () => performerService.findPerformer(performerId));
   const stats = useLocalQuery(['performerStats', performerId, filter, today], () =>
@@ -45,7 +47,7 @@ export const PerformerDetailScreen: FC<StackScreenProps<'PerformerDetail'>> = ({
   }
   return (
     <Screen>
-      <StackHeader>
+      <StackHeader title={isNameScrolledOut ? performer.name : undefined}>
         <Button
           variant="text"
           label={t('performers.edit')}
@@ -57,6 +59,7 @@ export const PerformerDetailScreen: FC<StackScreenProps<'PerformerDetail'>> = ({
         keyExtractor={(item) => item.key}
         getItemType={(item) => item.type}
         contentContainerStyle={contentStyle}
+        onScroll={({nativeEvent}) => setIsNameScrolledOut(nativeEvent.contentOffset.y > NAME_BOTTOM_OFFSET)}
         onEndReached={() => records.length === limit && setLimit(limit * 2)}
         ListHeaderComponent={
           <>

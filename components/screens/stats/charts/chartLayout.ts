@@ -9,6 +9,7 @@ export const MIN_BAR_HEIGHT = 4;
 
 const LABEL_CHARACTER_WIDTH = 6.5;
 const LABEL_GLYPH_HEIGHT = 11;
+const LABEL_GAP = 3;
 
 export interface ChartScale {
   columnWidth: number;
@@ -29,7 +30,7 @@ export function getMaxCount(buckets: Bucket[]): number {
 }
 
 function isOverlapping(left: ValueLabel, right: ValueLabel): boolean {
-  const minDistance = ((left.text.length + right.text.length) * LABEL_CHARACTER_WIDTH) / 2 + 1;
+  const minDistance = ((left.text.length + right.text.length) * LABEL_CHARACTER_WIDTH) / 2 + LABEL_GAP;
   return (
     Math.abs(left.centerX - right.centerX) < minDistance && Math.abs(left.height - right.height) < LABEL_GLYPH_HEIGHT
   );

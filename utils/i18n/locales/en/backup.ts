@@ -1,6 +1,7 @@
 export const backup = {
   title: 'Backup',
   backUpNow: 'Back up now',
+  signInAndBackUp: 'Sign in and back up',
   done: 'Backup complete',
   lastBackup: 'Last backup {{time}}',
   signedOutHint: 'Sign in with your email to keep your records safe when you change phones.',
@@ -48,7 +49,7 @@ export const backup = {
   },
   conflict: {
     title: 'Merge first',
-    message: 'Your backup holds changes that aren’t on this phone. Merge them in first, so that nothing is lost.',
+    message: 'Your backup has changes that aren’t on this phone. Merge them in first, so that nothing is lost.',
     action: 'Merge, then back up',
   },
   changes: {
@@ -83,10 +84,10 @@ export const backup = {
     offline: 'No connection, try later',
     timeout: 'The connection was too slow. Try again with a better signal.',
     unauthorized: 'You were signed out. Please sign in again.',
-    revisionConflict: 'Your backup holds changes that aren’t on this phone.',
+    revisionConflict: 'Your backup has changes that aren’t on this phone.',
     payloadTooLarge: 'Your log is too large to back up. It is safe on this phone.',
     rateLimited: 'Too many tries. Please wait a little.',
-    invalidEmail: 'Enter one email address, like you@example.com',
+    invalidEmail: 'Enter a valid email address',
     wrongCode: 'That code isn’t right. Check the latest email and try again.',
     expiredCode: 'That code has expired. Tap “Resend code” for a new one.',
     tooManyAttempts: 'Too many wrong codes. Tap “Resend code” for a new one.',

@@ -4,7 +4,7 @@ export const categories = {
   renameTitle: 'Rename category',
   addFirst: 'Add your first category',
   name: 'Category name',
-  placeholder: 'New name, like Live',
+  placeholder: 'New category name',
   none: 'No category',
   duplicate: 'You already have a category with this name',
   hint: 'Tap a category to rename it.',

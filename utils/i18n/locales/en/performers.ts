@@ -46,7 +46,8 @@ export const performers = {
   },
   archiveDialog: {
     title: '{{name}} can’t be deleted',
-    message: 'You have records with this performer. Archiving hides them from Log and keeps them in your stats.',
+    message:
+      'You have records with this performer. Archive instead? The name leaves Log, and your photos stay in your stats.',
     confirm: 'Archive',
   },
   duplicate: {

@@ -29,7 +29,7 @@ export const share = {
   saved: 'Saved to Photos',
   createFailed: 'Couldn’t create the image. Please try again.',
   saveFailed: 'Couldn’t save the image. Please try again.',
-  permissionDenied: 'Nanmai isn’t allowed to add photos. You can still share the image with Create.',
+  permissionDenied: 'Nanmai isn’t allowed to add photos. You can still tap Create to share the image.',
   emptyHint: 'Log at least one photo in this period to create an image.',
   image: {
     totalUnit_one: 'photo',

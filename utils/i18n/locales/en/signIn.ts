@@ -10,7 +10,7 @@ export const signIn = {
   },
   code: {
     title: 'Check your email',
-    message: 'We sent a code to {{email}}. It works for {{minutes}} minutes.',
+    message: 'We sent a code to {{email}}. It expires in {{minutes}} minutes.',
     label: 'Six-digit code',
     resend: 'Resend code',
     resendIn: 'Resend in {{seconds}}s',

@@ -25,7 +25,7 @@ export const stats = {
     filteredMessage: 'Try another category or period.',
   },
   suggestion: {
-    title: 'That was {{month}}!',
+    title: 'That’s a wrap on {{month}}!',
     action: 'Make a recap image',
     dismiss: 'Dismiss',
   },

@@ -25,7 +25,7 @@ export const common: Translated<typeof en.common> = {
   photoCount_other: '{{count, number}}枚',
   eventDayCount_other: '現場{{count, number}}日',
   recordCount_other: '記録{{count, number}}件',
-  performerCount_other: '推し{{count, number}}人',
+  performerCount_other: 'メンバー{{count, number}}人',
   categoryCount_other: 'カテゴリ{{count, number}}件',
   nameRequired: '名前を入力してください',
   tooLong: '{{maxLength}}文字以内で入力してください',

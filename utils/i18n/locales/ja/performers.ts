@@ -11,7 +11,7 @@ export const performers: Translated<typeof en.performers> = {
   search: '名前・グループで検索',
   sortLabel: '並び順',
   sort: {
-    manual: '手動',
+    manual: 'カスタム',
     count: '枚数順',
     name: '名前順',
   },
@@ -73,6 +73,6 @@ export const performers: Translated<typeof en.performers> = {
   },
   noMatch: {
     title: '見つかりませんでした',
-    message: '別の名前やグループで検索してみてください。',
+    message: '別の名前やグループでお試しください。',
   },
 };

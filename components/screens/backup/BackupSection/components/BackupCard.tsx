@@ -20,6 +20,7 @@ export const BackupCard: FC<BackupCardProps> = ({summary, onAction}) => {
   const {t} = useTranslation();
   const {icon, iconColor, title, details, errorMessage} = useBackupStatusContent(summary);
   const palette = usePalette();
+  const isSessionExpired = summary.status === 'signedOut' && summary.isSessionExpired;
   const isRunning = summary.status === 'running';
 
   return (
@@ -31,7 +32,7 @@ export const BackupCard: FC<BackupCardProps> = ({summary, onAction}) => {
         <View className="flex-1">
           <Text variant="label">{title}</Text>
           {details.map((detail) => (
-            <Text key={detail} variant="caption">
+            <Text key={detail} variant="caption" maxFontSizeMultiplier={1.5}>
               {detail}
             </Text>
           ))}
@@ -41,7 +42,7 @@ export const BackupCard: FC<BackupCardProps> = ({summary, onAction}) => {
       {summary.status !== 'unavailable' && (
         <View className="flex-row flex-wrap gap-2">
           <Button
-            label={t('backup.backUpNow')}
+            label={t(isSessionExpired ? 'backup.signInAndBackUp' : 'backup.backUpNow')}
             className="min-h-12 min-w-[45%] max-w-full grow"
             isDisabled={isRunning}
             onPress={() => onAction('backUp')}

@@ -17,7 +17,8 @@ export const RestoreResultSheet: FC<RestoreResultSheetProps> = ({changes, onClos
 
   return (
     <Sheet title={t('backup.restore.resultTitle')} closeLabel={t('common.done')} onClose={onClose}>
-      <View className="items-center gap-3 px-4 pb-16 pt-4">
+      {/* The bottom padding fits the toast of the backup that can follow a merge. */}
+      <View className="items-center gap-3 px-4 pb-28 pt-12">
         <Icon name="checkmark-circle" size={64} color="success" />
         <View className="gap-1">
           {describeChanges(changes, 'result', t).map((line) => (

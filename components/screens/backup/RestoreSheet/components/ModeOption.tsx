@@ -8,15 +8,17 @@ import {mergeClasses} from '@/utils/theme/mergeClasses';
 interface ModeOptionProps {
   title: string;
   lines: string[];
+  warning?: string;
   isSelected: boolean;
   onSelect: () => void;
 }
 
-export const ModeOption: FC<ModeOptionProps> = ({title, lines, isSelected, onSelect}) => (
+export const ModeOption: FC<ModeOptionProps> = ({title, lines, warning, isSelected, onSelect}) => (
   <Pressable
     role="radio"
     aria-label={`${title}: ${lines.join(' ')}`}
     aria-checked={isSelected}
+    accessibilityHint={warning}
     className={mergeClasses(
       'flex-row gap-3 rounded-button border-2 p-3 active:opacity-70',
       isSelected ? 'border-primary bg-primaryMuted' : 'border-field bg-field',
@@ -33,11 +35,12 @@ export const ModeOption: FC<ModeOptionProps> = ({title, lines, isSelected, onSel
     />
     <View className="flex-1 gap-0.5">
       <Text variant="label">{title}</Text>
-      {lines.map((line) => (
-        <Text key={line} variant="caption">
-          {line}
+      <Text variant="caption">{lines.join(' ')}</Text>
+      {warning !== undefined && (
+        <Text variant="overline" className="text-error">
+          {warning}
         </Text>
-      ))}
+      )}
     </View>
   </Pressable>
 );

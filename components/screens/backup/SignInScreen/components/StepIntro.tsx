@@ -21,7 +21,9 @@ export const StepIntro: FC<StepIntroProps> = ({icon, title, message}) => {
         <Text variant="heading" role="heading">
           {title}
         </Text>
-        <Text className="text-textMuted">{message}</Text>
+        <Text maxFontSizeMultiplier={1.25} className="text-textMuted">
+          {message}
+        </Text>
       </View>
     </View>
   );

@@ -18,6 +18,7 @@ export const MemoField: FC<MemoFieldProps> = ({control}) => {
       label={t('records.memo')}
       placeholder={t('records.memo')}
       className="flex-1"
+      maxFontSizeMultiplier={1.5}
       getErrorMessage={() => t('common.tooLong', {maxLength: MAX_MEMO_LENGTH})}
     />
   );

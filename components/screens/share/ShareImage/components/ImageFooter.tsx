@@ -23,7 +23,7 @@ export const ImageFooter: FC<ImageFooterProps> = ({content: {stats, topN, showCo
           {joinDetails([t('share.image.more', {performerCount: unlistedEntries.length}), unlistedPhotos])}
         </ImageText>
       )}
-      <ImageText size={15} weight="extrabold" style={{marginLeft: 'auto', opacity: 0.85}}>
+      <ImageText size={15} weight="extrabold" style={{marginLeft: 'auto'}}>
         nanmai
       </ImageText>
     </View>

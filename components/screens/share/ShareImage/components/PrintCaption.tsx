@@ -15,19 +15,16 @@ interface PrintCaptionProps {
 
 export const PrintCaption: FC<PrintCaptionProps> = ({entry: {name, group}, printWidth}) => {
   const width = printWidth * 0.88;
+  const nameSize = fitTwoLines(name, width, printWidth * 0.15, printWidth * 0.11);
+  const isNameWrapped = nameSize > fitOneLine(name, width, nameSize);
   const groupSize = group === null ? 0 : fitOneLine(group, width, printWidth * 0.09);
 
   return (
     <View className="self-center" style={{width}}>
-      <ImageText
-        size={fitTwoLines(name, width, printWidth * 0.15, printWidth * 0.098)}
-        weight="extrabold"
-        color={LIGHT_COLORS.text}
-        style={{textAlign: 'center'}}
-      >
+      <ImageText size={nameSize} weight="extrabold" color={LIGHT_COLORS.text} style={{textAlign: 'center'}}>
         {name}
       </ImageText>
-      {groupSize >= MIN_GROUP_FONT_SIZE && (
+      {!isNameWrapped && groupSize >= MIN_GROUP_FONT_SIZE && (
         <ImageText size={groupSize} weight="normal" color={LIGHT_COLORS.textMuted} style={{textAlign: 'center'}}>
           {group}
         </ImageText>

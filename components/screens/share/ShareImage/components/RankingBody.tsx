@@ -6,6 +6,8 @@ import type {ShareImageContent} from '../ShareImageContent';
 import {EntryRows, getRowsHeight} from './EntryRows';
 import {RankPrint} from './RankPrint';
 
+const PREFERRED_ROWS_HEIGHT = 156;
+
 /** The outer prints of a row lean outward. In a longer row the prints alternate, so that none covers its neighbor. */
 function getTiltDegrees(index: number, printCount: number): number {
   if (printCount === 1) {
@@ -25,7 +27,8 @@ export const RankingBody: FC<RankingBodyProps> = ({content: {stats, topN, showCo
   const entries = selectListedEntries(stats.ranking, topN);
   const printCount = countPrints(entries);
   const rowEntries = entries.slice(printCount);
-  const printsHeight = BODY_HEIGHT - SECTION_GAP - getRowsHeight(rowEntries.length);
+  const rowsHeight = getRowsHeight(rowEntries.length, PREFERRED_ROWS_HEIGHT);
+  const printsHeight = BODY_HEIGHT - SECTION_GAP - rowsHeight;
 
   return (
     <View className="items-center" style={{gap: SECTION_GAP}}>
@@ -44,7 +47,7 @@ export const RankingBody: FC<RankingBodyProps> = ({content: {stats, topN, showCo
           </View>
         ))}
       </View>
-      {rowEntries.length > 0 && <EntryRows entries={rowEntries} showCounts={showCounts} />}
+      {rowEntries.length > 0 && <EntryRows entries={rowEntries} height={rowsHeight} showCounts={showCounts} />}
     </View>
   );
 };

@@ -8,6 +8,7 @@ import {SummaryBars} from './SummaryBars';
 import {SummaryCalendar} from './SummaryCalendar';
 import {NARROW_TOTALS_WIDTH, SummaryTotals, WIDE_TOTALS_HEIGHT} from './SummaryTotals';
 
+const PREFERRED_ROWS_HEIGHT = 240;
 /** With more rows than this, the totals stand beside the chart instead of above it. */
 const MAX_ROW_COUNT_FOR_STACKING = 2;
 
@@ -18,7 +19,8 @@ interface SummaryBodyProps {
 export const SummaryBody: FC<SummaryBodyProps> = ({content: {period, stats, topN, showCounts, weekStart}}) => {
   const entries = selectListedEntries(stats.ranking, topN);
   const isStacked = entries.length <= MAX_ROW_COUNT_FOR_STACKING;
-  const overviewHeight = BODY_HEIGHT - SECTION_GAP - getRowsHeight(entries.length);
+  const rowsHeight = getRowsHeight(entries.length, PREFERRED_ROWS_HEIGHT);
+  const overviewHeight = BODY_HEIGHT - SECTION_GAP - rowsHeight;
   const chartSize = {
     width: showCounts && !isStacked ? CONTENT_WIDTH - NARROW_TOTALS_WIDTH : CONTENT_WIDTH,
     height: showCounts && isStacked ? overviewHeight - WIDE_TOTALS_HEIGHT : overviewHeight,
@@ -39,7 +41,7 @@ export const SummaryBody: FC<SummaryBodyProps> = ({content: {period, stats, topN
           />
         )}
       </View>
-      <EntryRows entries={entries} showCounts={showCounts} />
+      <EntryRows entries={entries} height={rowsHeight} showCounts={showCounts} />
     </View>
   );
 };

@@ -29,7 +29,7 @@ export const ExportActions: FC<ExportActionsProps> = ({captureViewRef, fileName,
     onSuccess: (result) => {
       if (result === 'saved') {
         playSuccessHaptic();
-        showSuccessToast(t('share.saved'));
+        showSuccessToast(t('share.saved'), {position: 'top'});
       }
     },
   });

@@ -35,7 +35,8 @@ interface OptionsSheetProps {
 export const OptionsSheet: FC<OptionsSheetProps> = ({options, defaultTitle, onChange, onClose}) => {
   const {t} = useTranslation();
   const isKeyboardVisible = useKeyboardState((state) => state.isVisible);
-  const [typedTitle, setTypedTitle] = useState(options.title);
+  const [initialTitle] = useState(options.title);
+  const [typedTitle, setTypedTitle] = useState(initialTitle);
   const isTitleTooLong = !isValidTitle(typedTitle);
 
   function changeTitle(text: string): void {
@@ -45,13 +46,20 @@ export const OptionsSheet: FC<OptionsSheetProps> = ({options, defaultTitle, onCh
     }
   }
 
+  function closeSheet(): void {
+    if (isTitleTooLong) {
+      onChange({title: initialTitle});
+    }
+    onClose();
+  }
+
   return (
     <Sheet
       title={t('share.options')}
       closeLabel={t('common.done')}
       backdropOpacity={0}
       hasUnsavedChanges={isTitleTooLong}
-      onClose={onClose}
+      onClose={closeSheet}
     >
       <View className="gap-2.5 px-4 pt-1">
         <TextField

@@ -25,7 +25,7 @@ export const ShareSuggestion: FC<ShareSuggestionProps> = ({month, onOpen, onDism
     <Card className="mb-3 flex-row items-center gap-4 bg-primaryMuted py-0 pr-0">
       <InstantPrint width={40} color={palette.primary} icon="sparkles" style={{transform: [{rotate: '-6deg'}]}} />
       <View className="flex-1 items-start pb-1 pt-4">
-        <Text variant="label" className="-mb-1.5">
+        <Text variant="label" className="-mb-1.5 pr-2">
           {t('stats.suggestion.title', {month: formatDate(month, 'month')})}
         </Text>
         <Button variant="text" label={t('stats.suggestion.action')} onPress={onOpen} />

@@ -29,18 +29,19 @@ export const Plot: FC<PropsWithChildren<PlotProps>> = ({buckets, scale, children
   <View aria-hidden style={{height: VALUE_LABEL_HEIGHT + PLOT_HEIGHT, pointerEvents: 'none'}}>
     <View className="absolute inset-x-0 -bottom-1 top-0 overflow-hidden">{children}</View>
     {layOutValueLabels(buckets, scale).map((label) => (
-      <Text
+      <View
         key={label.key}
-        variant="chart"
-        className="absolute text-center font-semibold text-text"
+        className="absolute items-center"
         style={{
           width: LABEL_WIDTH,
           left: label.centerX - LABEL_WIDTH / 2,
-          bottom: Math.max(label.height, MIN_BAR_HEIGHT) + 3,
+          bottom: Math.max(label.height, MIN_BAR_HEIGHT) + 4,
         }}
       >
-        {label.text}
-      </Text>
+        <Text variant="chart" className="rounded-full bg-card px-px font-semibold text-text">
+          {label.text}
+        </Text>
+      </View>
     ))}
   </View>
 );
