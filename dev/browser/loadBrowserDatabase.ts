@@ -23,8 +23,8 @@ export async function loadBrowserDatabase(): Promise<Database> {
   function logQuery(query: string): void {
     if (!isStoreScheduled && !query.startsWith('select')) {
       isStoreScheduled = true;
-      // After the next paint, so that the copy does not delay the screen.
-      requestAnimationFrame(() => setTimeout(storeDatabase));
+      // Once the browser is idle, so that the copy does not delay the screen. Safari lacks requestIdleCallback.
+      (window.requestIdleCallback ?? setTimeout)(storeDatabase);
     }
   }
 

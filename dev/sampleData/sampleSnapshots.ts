@@ -19,7 +19,7 @@ const EXTREME_MEMO = 'A memo of full length. '.repeat(9).slice(0, MAX_MEMO_LENGT
 
 /** 21 months of an active fan. */
 export function createTypicalSnapshot(lastDay = new Date()): Snapshot {
-  return generateSnapshot({recordCount: 572, dayCount: 640, lastDay, seed: 11});
+  return generateSnapshot({recordCount: 572, dayCount: 640, lastDay, seed: 735});
 }
 
 /** 11 years, texts of the maximum length, namesakes, white and black performers, and five-digit totals. */

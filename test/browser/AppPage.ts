@@ -27,7 +27,7 @@ export class AppPage {
   }
 
   async reloadApp() {
-    // The preview copies its database to IndexedDB after the next paint.
+    // The preview copies its database to IndexedDB once the browser is idle.
     await this.page.waitForTimeout(1000);
     await this.page.reload();
   }
