@@ -9,11 +9,11 @@ import {Text} from '@/components/blocks/Text/Text';
 import {ANIMATION_DURATION_MS, DARK_COLORS, TAB_BAR_HEIGHT} from '@/utils/theme/tokens';
 import type {ToastAction} from '@/utils/toast';
 
-const STACK_HEADER_HEIGHT = 54;
+const EDGE_GAP = 8;
 
 // A toast is dark in both color schemes, so its content takes the dark palette.
 const ToastCard: FC<ToastConfigParams<{action?: ToastAction}>> = ({type, text1, isVisible, hide, props: {action}}) => (
-  <View aria-hidden={!isVisible} className="w-full px-4" style={{pointerEvents: isVisible ? 'auto' : 'none'}}>
+  <View aria-hidden={!isVisible} className="w-full px-4" style={{pointerEvents: isVisible && action ? 'auto' : 'none'}}>
     <View
       className="min-h-12 flex-row items-center gap-2 rounded-button border border-outline bg-toast px-4"
       style={{boxShadow: '0 4px 20px #00000059'}}
@@ -74,8 +74,8 @@ export const ToastHost: FC = () => {
         swipeable={false}
         avoidKeyboard={false}
         position="bottom"
-        topOffset={insets.top + STACK_HEADER_HEIGHT}
-        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + 8}
+        topOffset={insets.top + EDGE_GAP}
+        bottomOffset={insets.bottom + TAB_BAR_HEIGHT + EDGE_GAP}
         animationConfig={{type: 'timing', duration}}
       />
     </View>

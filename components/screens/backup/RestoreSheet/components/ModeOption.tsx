@@ -35,7 +35,7 @@ export const ModeOption: FC<ModeOptionProps> = ({title, lines, warning, isSelect
     />
     <View className="flex-1 gap-0.5">
       <Text variant="label">{title}</Text>
-      <Text variant="caption">{lines.join(' ')}</Text>
+      <Text variant="caption">{lines.join('\n')}</Text>
       {warning !== undefined && (
         <Text variant="overline" className="text-error">
           {warning}
