@@ -1,4 +1,5 @@
 import {screen} from '@testing-library/react-native';
+import {BackupApiError} from '@/types/dependencies/BackupApiError';
 import {buildCategory, buildPerformer, buildRecord} from '../helpers/fixtures';
 import {renderApp} from '../helpers/renderApp';
 import {TestAccount} from '../helpers/TestAccount';
@@ -135,4 +136,24 @@ test('says that backup is unavailable in a build without an API URL', async () =
   await pressButton('Restore from a backup');
 
   expect(screen.getByText('Backup is unavailable')).toBeOnTheScreen();
+});
+
+test('explains a backup that timed out', async () => {
+  const app = await signInAndBackUp();
+  jest.spyOn(app.backupApi, 'uploadBackup').mockRejectedValue(new BackupApiError('timeout'));
+
+  await pressButton('Back up now');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('The connection was too slow. Try again with a better signal.');
+});
+
+test('shows a backup that was running before a restart as failed', async () => {
+  const app = await signInAndBackUp();
+  jest.spyOn(app.backupApi, 'uploadBackup').mockReturnValue(new Promise(() => {}));
+  await pressButton('Back up now');
+
+  await app.restartApp();
+  await openTab('Settings');
+
+  expect(screen.getByRole('alert')).toHaveTextContent('The app closed before it finished. Please try again.');
 });

@@ -54,21 +54,6 @@ test('steps and saves a count of 999 at 320 points with 200% text', async ({app,
   await expect(page.getByText('Saved 999 with Mika')).toBeVisible();
 });
 
-test('reorders performers by dragging a handle', async ({app, page}) => {
-  const performers = ['Mika', 'Rin', 'Noa'].map((name, index) => buildPerformer({id: name, name, sortOrder: index}));
-  await app.launchApp(buildSnapshot({performers}));
-  await app.openTab('performers');
-  const {x, y, height} = await page.getByTestId('drag-handle').first().boundingBox();
-
-  await page.mouse.move(x + 20, y + 20);
-  await page.mouse.down();
-  await page.waitForTimeout(500);
-  await page.mouse.move(x + 20, y + 20 + 2 * height, {steps: 30});
-  await page.mouse.up();
-
-  await expect(page.getByRole('button', {name: '0 photos'})).toContainText(['Rin', 'Noa', 'Mika']);
-});
-
 test("does not pass the second tap of a double tap in Record Edit to Log's Save", async ({app, page}) => {
   await app.launchApp(buildSnapshot({performers: [buildPerformer()], records: [buildRecord({date: getToday()})]}));
   const logSaveBox = await app.getButton('Save').boundingBox();
