@@ -35,3 +35,8 @@ body {
   display: flex !important;
   visibility: hidden;
 }
+
+/* React Native's default. A shrunk line chart would clip its points at zero. */
+svg {
+  flex-shrink: 0;
+}
