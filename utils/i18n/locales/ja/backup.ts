@@ -42,8 +42,7 @@ export const backup: Translated<typeof en.backup> = {
     },
     noBackup: {
       title: 'バックアップがありません',
-      message:
-        'このアカウントには復元できるデータがありません。以前バックアップした場合は、同じメールアドレスかご確認ください。',
+      message: 'このアカウントには復元できるデータがありません。以前と同じメールアドレスかご確認ください。',
     },
     resultTitle: '復元しました',
     settingsFailed: '記録は復元しましたが、週の始まりの設定は復元できませんでした。',

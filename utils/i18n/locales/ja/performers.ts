@@ -73,6 +73,6 @@ export const performers: Translated<typeof en.performers> = {
   },
   noMatch: {
     title: '見つかりませんでした',
-    message: '別の名前やグループでお試しください。',
+    message: '別の言葉でお試しください。',
   },
 };

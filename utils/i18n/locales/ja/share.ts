@@ -30,8 +30,8 @@ export const share: Translated<typeof en.share> = {
   create: '作成してシェア',
   saveToPhotos: '写真に保存',
   saved: '写真に保存しました',
-  createFailed: '作成できませんでした。再度お試しください。',
-  saveFailed: '保存できませんでした。再度お試しください。',
+  createFailed: '画像を作成できませんでした。お手数ですが、もう一度お試しください。',
+  saveFailed: '画像を保存できませんでした。お手数ですが、もう一度お試しください。',
   permissionDenied: '写真への保存が許可されていません。シェアはできます。',
   emptyHint: 'この期間に1枚以上記録すると、画像を作成できます。',
   image: {
